@@ -1,0 +1,10 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// `npm run demo` prefers each `*.demo.ts` stand-in to its neighbour. A release bundle never resolves one.
+if (process.env.DDF_DEMO && process.env.NODE_ENV !== 'production') {
+  config.resolver.sourceExts.unshift('demo.ts');
+}
+
+module.exports = config;
