@@ -44,7 +44,10 @@ module.exports = defineConfig([
     files: ['app/**', 'src/**'],
     ignores: ['src/services/**', ...TESTS],
     rules: {
-      'no-restricted-imports': ['error', { patterns: [{ group: DEVICE, message: 'Only services touch the device.' }] }],
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ group: DEVICE, message: 'Only services touch the device.' }] },
+      ],
     },
   },
   {

@@ -1,0 +1,3 @@
+/** Why an address search failed: the message of the error that `geocode` throws. */
+
+export type GeocodeFailure = 'offline' | 'permission' | 'unsupported';

@@ -1,0 +1,45 @@
+/** Positions, from what the device reports to what the app trusts. */
+
+export interface Point {
+  lat: number;
+  lon: number;
+}
+
+/** A fix as expo-location and browsers report it, sentinels included. */
+export interface RawFix {
+  timestamp: number;
+  coords: {
+    latitude: number;
+    longitude: number;
+    accuracy: number | null;
+    speed: number | null;
+    heading: number | null;
+  };
+}
+
+/** A cleaned fix. Null means unknown. `at` is when it was taken, in epoch ms on the device's clock. */
+export interface Fix extends Point {
+  accuracyM: number | null;
+  speedMs: number | null;
+  courseDeg: number | null;
+  at: number;
+}
+
+/** The stored last position. An `accuracyM` of 0 means unknown. */
+export interface PositionSnapshot extends Point {
+  accuracyM: number;
+  speedMs: number | null;
+  headingDeg: number | null;
+  timestamp: string;
+}
+
+export type Access = 'granted' | 'approximate' | 'denied' | 'off';
+
+/** Where the top of the screen points. */
+export interface Heading {
+  degrees: number;
+  isMagnetic: boolean;
+  needsCalibration: boolean;
+}
+
+export type Unsubscribe = () => void;

@@ -1,0 +1,46 @@
+/** Durations, ages and clock times as text. Built from plain numbers, since rows ask on every fix. */
+import type { TimeWords } from '@/types/words';
+
+const DAY_MS = 86_400_000;
+
+export function formatDuration(seconds: number, words: TimeWords): string {
+  if (seconds < 60) return words.underMinute;
+  const minutes = Math.round(seconds / 60);
+  return minutes < 60 ? words.minutes(minutes) : words.hoursMinutes(Math.floor(minutes / 60), minutes % 60);
+}
+
+/** Time gone by, in its largest whole unit. */
+export function formatAge(ms: number, words: TimeWords): string {
+  const seconds = Math.max(0, Math.floor(ms / 1000));
+  if (seconds < 60) return words.seconds(seconds);
+  if (seconds < 3600) return words.minutes(Math.floor(seconds / 60));
+  return ms < 2 * DAY_MS ? words.hours(Math.floor(seconds / 3600)) : words.days(Math.floor(ms / DAY_MS));
+}
+
+function timeOfDay(moment: Date, is24Hour: boolean, words: TimeWords): string {
+  const hours = moment.getHours();
+  const minutes = String(moment.getMinutes()).padStart(2, '0');
+  return is24Hour
+    ? `${String(hours).padStart(2, '0')}:${minutes}`
+    : words.twelveHour(`${hours % 12 || 12}:${minutes}`, hours >= 12);
+}
+
+function dayNumber(moment: Date): number {
+  return Date.UTC(moment.getFullYear(), moment.getMonth(), moment.getDate()) / DAY_MS;
+}
+
+/** The date and local time, with the year when that is not the year of `now`. */
+export function formatDateTime(at: number, now: number, is24Hour: boolean, words: TimeWords): string {
+  const moment = new Date(at);
+  const year = moment.getFullYear() === new Date(now).getFullYear() ? null : moment.getFullYear();
+  return `${words.date(moment.getDate(), moment.getMonth(), year)} ${timeOfDay(moment, is24Hour, words)}`;
+}
+
+/** The local time: alone today, with the weekday in the coming six days, otherwise with the date. */
+export function formatClock(at: number, now: number, is24Hour: boolean, words: TimeWords): string {
+  const moment = new Date(at);
+  const daysAhead = dayNumber(moment) - dayNumber(new Date(now));
+  if (daysAhead < 0 || daysAhead > 6) return formatDateTime(at, now, is24Hour, words);
+  const time = timeOfDay(moment, is24Hour, words);
+  return daysAhead === 0 ? time : `${words.weekdays[moment.getDay()]} ${time}`;
+}

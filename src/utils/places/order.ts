@@ -1,0 +1,72 @@
+/** The four orders. */
+import type { Place, RankField } from '@/types/place';
+import type { Point } from '@/types/position';
+import type { Order } from '@/types/settings';
+
+import { distanceM } from '../geo/sphere';
+
+/** Jitter of 3 m can shift the difference between two distances by 12 m. */
+const OVERTAKE_M = 15;
+
+const collator = new Intl.Collator(undefined, { sensitivity: 'base', numeric: true });
+
+type Comparison = (a: Place, b: Place) => number;
+
+const byName: Comparison = (a, b) => collator.compare(a.name, b.name) || (a.id < b.id ? -1 : 1);
+
+const visitTime = (place: Place): number => (place.lastVisitedAt ? Date.parse(place.lastVisitedAt) : 0);
+
+const byVisits: Comparison = (a, b) =>
+  b.visitCount - a.visitCount || visitTime(b) - visitTime(a) || byName(a, b);
+
+function nearestFirst(places: readonly Place[], from: Point): Place[] {
+  // Centimetres and the index share one number, so the engine sorts without calling back for each pair.
+  const count = places.length;
+  const keys = new Float64Array(count);
+  for (let i = 0; i < count; i += 1) keys[i] = Math.round(distanceM(from, places[i]) * 100) * count + i;
+  keys.sort();
+
+  const sorted: Place[] = [];
+  let tieStart = 0;
+  for (let i = 0; i < count; i += 1) {
+    const index = keys[i] % count;
+    sorted[i] = places[index];
+    if (keys[i + 1] < keys[i] - index + count) continue;
+    if (i > tieStart) sorted.push(...sorted.splice(tieStart).sort(byName));
+    tieStart = i + 1;
+  }
+  return sorted;
+}
+
+export function sortPlaces(
+  places: readonly Place[],
+  order: Order,
+  rank: RankField,
+  from: Point | null,
+): Place[] {
+  if (order === 'nearest' && from) return nearestFirst(places, from);
+  if (order === 'manual') return [...places].sort((a, b) => a[rank] - b[rank] || byName(a, b));
+  return [...places].sort(order === 'visits' ? byVisits : byName);
+}
+
+/**
+ * Updates a nearest-first order after a short move: a place passes another only once it is clearly nearer.
+ * One pass for an order that is nearly right. Returns the same array when nothing has passed.
+ */
+export function keepNearestFirst(places: readonly Place[], from: Point): readonly Place[] {
+  let moved: Place[] | null = null;
+  // farthest[i] is the greatest distance among the first i + 1 places.
+  const farthest = new Float64Array(places.length);
+  for (let i = 0; i < places.length; i += 1) {
+    const metres = distanceM(from, places[i]);
+    let slot = i;
+    for (; slot > 0 && farthest[slot - 1] > metres + OVERTAKE_M; slot -= 1) {
+      moved ??= [...places];
+      moved[slot] = moved[slot - 1];
+      farthest[slot] = farthest[slot - 1];
+    }
+    if (moved) moved[slot] = places[i];
+    farthest[slot] = slot > 0 && farthest[slot - 1] > metres ? farthest[slot - 1] : metres;
+  }
+  return moved ?? places;
+}
