@@ -1,0 +1,5 @@
+/** The storage keys of format 1. */
+
+export const PLACES_KEY = 'ddf.places';
+export const SETTINGS_KEY = 'ddf.settings';
+export const POSITION_KEY = 'ddf.position';
