@@ -1,0 +1,69 @@
+/** The live position and speed. Each fix, and each second without one, is a single update. */
+import { create } from 'zustand';
+
+import { vibrateOnce } from '@/services/vibration';
+import type { Access, Fix } from '@/types/position';
+import { type Signal, signalOf } from '@/utils/speed/signal';
+import {
+  clearFigures,
+  NEW_TRIP,
+  type Reading,
+  readTrip,
+  restoreFigures,
+  type Trip,
+} from '@/utils/speed/trip';
+import { advanceWarning, NO_WARNING, type Warning } from '@/utils/speed/warning';
+
+import { useSettingsStore } from './settings';
+
+export interface PositionState {
+  /** Null until the device has said. */
+  access: Access | null;
+  trip: Trip;
+  now: number;
+  /** What distances are measured from. */
+  from: Fix | null;
+  reading: Reading;
+  signal: Signal;
+  warning: Warning;
+  /** When the speed was last above zero. */
+  movedAt: number;
+}
+
+type Memory = Pick<PositionState, 'warning' | 'movedAt'>;
+
+function derive(access: Access | null, trip: Trip, { warning, movedAt }: Memory, now: number): PositionState {
+  const reading = readTrip(trip, now);
+  return {
+    access,
+    trip,
+    now,
+    from: access === null || access === 'denied' ? null : trip.position,
+    reading,
+    signal: signalOf(trip, now),
+    warning: advanceWarning(warning, reading.speedMs, useSettingsStore.getState().value),
+    movedAt: reading.speedMs ? now : movedAt,
+  };
+}
+
+export const usePositionStore = create<PositionState>(() =>
+  derive(null, NEW_TRIP, { warning: NO_WARNING, movedAt: -Infinity }, Date.now()),
+);
+
+export function updateTrip(
+  step: (trip: Trip, now: number) => Trip = (trip) => trip,
+  access: Access | null = usePositionStore.getState().access,
+): void {
+  const now = Date.now();
+  const previous = usePositionStore.getState();
+  const next = derive(access, step(previous.trip, now), previous, now);
+  usePositionStore.setState(next);
+  if (next.warning.hasFired && !previous.warning.hasFired) vibrateOnce();
+}
+
+/** Clears the session's figures and returns the way to undo that. */
+export function resetFigures(): () => void {
+  const { trip, cleared } = clearFigures(usePositionStore.getState().trip, Date.now());
+  updateTrip(() => trip);
+  return () => updateTrip((current) => restoreFigures(current, cleared));
+}

@@ -1,0 +1,13 @@
+/** The settings. */
+import { SETTINGS_KEY } from '@/services/storage/keys';
+import { settingsCodec } from '@/utils/stored/settingsCodec';
+
+import { useLocaleStore } from './locale';
+import { createStoredStore } from './storedStore';
+
+export const [useSettingsStore, settingsLedger] = createStoredStore(
+  SETTINGS_KEY,
+  settingsCodec(useLocaleStore.getState().region),
+);
+
+export const changeSettings = settingsLedger.commit;

@@ -1,0 +1,41 @@
+/** Connects the stores to the device and to each other. */
+import { watchForeground } from '@/services/foreground';
+import type { Unsubscribe } from '@/types/position';
+
+import { updateFacing } from './facing';
+import { updateListOrder } from './listOrder';
+import { refreshLocale } from './locale';
+import { placesLedger, usePlacesStore } from './places';
+import { updateTrip, usePositionStore } from './position';
+import { pruneRoads } from './roads';
+import { settingsLedger, useSettingsStore } from './settings';
+import { saveSnapshot, startSnapshots } from './snapshot';
+import { setTracking } from './tracker';
+import { startWidgetFeed } from './widgetFeed';
+
+export function startUp(): Unsubscribe {
+  const stops = [
+    usePlacesStore.subscribe(({ value }, old) => {
+      if (value === old.value) return;
+      updateListOrder();
+      pruneRoads();
+    }),
+    // The warning and the order both follow the settings, and both follow from this update.
+    useSettingsStore.subscribe(({ value }, old) => value !== old.value && updateTrip()),
+    usePositionStore.subscribe(() => {
+      updateListOrder();
+      updateFacing();
+    }),
+    startWidgetFeed(),
+    settingsLedger.start(),
+    placesLedger.start(),
+    startSnapshots(),
+    watchForeground((isInFront) => {
+      if (isInFront) refreshLocale();
+      else saveSnapshot();
+      setTracking(isInFront);
+    }),
+    () => setTracking(false),
+  ];
+  return () => stops.forEach((stop) => stop());
+}

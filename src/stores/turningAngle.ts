@@ -1,0 +1,28 @@
+/** An angle that Reanimated turns the short way, with no React render. */
+import { Easing, makeMutable, type SharedValue, withTiming } from 'react-native-reanimated';
+
+import { shortestTurn } from '@/utils/geo/angles';
+
+const TURN = { duration: 300, easing: Easing.out(Easing.quad) };
+/** Too small to see on an arrow, so not worth waking the animation for. */
+const MIN_TURN_DEG = 0.5;
+
+export interface TurningAngle {
+  /** Never wrapped: after 359 comes 361. */
+  degrees: SharedValue<number>;
+  turnTo: (degrees: number) => void;
+}
+
+export function createTurningAngle(initial: number): TurningAngle {
+  const degrees = makeMutable(initial);
+  let target = initial;
+  return {
+    degrees,
+    turnTo(next) {
+      const turn = shortestTurn(target, next);
+      if (Math.abs(turn) < MIN_TURN_DEG) return;
+      target += turn;
+      degrees.set(withTiming(target, TURN));
+    },
+  };
+}

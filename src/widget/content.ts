@@ -1,0 +1,62 @@
+/** What the widget shows, for both platforms. It holds no null, which iOS's shared storage cannot keep. */
+import { stringsFor } from '@/i18n';
+import type { DeviceLocale } from '@/services/locale';
+import type { Place } from '@/types/place';
+import type { Fix } from '@/types/position';
+import type { Settings } from '@/types/settings';
+import { formatDateTime } from '@/utils/format/time';
+import { sortPlaces } from '@/utils/places/order';
+import { locate } from '@/utils/places/sighting';
+
+import { scheme } from './identity.json';
+
+interface WidgetRow {
+  name: string;
+  distance: string;
+  direction: string;
+  link: string;
+}
+
+export interface WidgetContent {
+  title: string;
+  /** Always with its date, since the widget may not be drawn again for days. */
+  asOf: string;
+  link: string;
+  rows: WidgetRow[];
+  /** Shown when there are no rows. */
+  hint: string;
+}
+
+export function widgetContent(
+  places: readonly Place[],
+  settings: Settings,
+  snapshot: Fix | null,
+  locale: DeviceLocale,
+  now: number,
+): WidgetContent {
+  const strings = stringsFor(settings.language, locale.languages);
+  const chosen = places.filter(({ showOnWidget }) => showOnWidget);
+  const first = sortPlaces(chosen, settings.widgetSort, 'widgetManualOrder', snapshot).slice(
+    0,
+    settings.widgetMax,
+  );
+  return {
+    title: strings.list.title,
+    asOf: snapshot
+      ? strings.widget.asOf(formatDateTime(snapshot.at, now, locale.is24Hour, strings.time))
+      : strings.widget.noPosition,
+    link: `${scheme}:///`,
+    rows: first.map((place) => {
+      const { distance, direction } = locate(place, snapshot, settings.unit, strings);
+      return {
+        name: place.name,
+        distance,
+        direction,
+        link: `${scheme}:///place/${encodeURIComponent(place.id)}`,
+      };
+    }),
+    hint: strings.widget.empty,
+  };
+}
+
+export type WidgetHost = (content: WidgetContent) => Promise<void>;
