@@ -1,0 +1,1 @@
+export { SpeedometerScreen as default } from '@/pages/SpeedometerScreen';

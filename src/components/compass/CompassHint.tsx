@@ -1,0 +1,29 @@
+/** Says what the needle rests on, and what would make it better. */
+import type { ReactElement } from 'react';
+
+import { useStrings } from '@/hooks/usePreferences';
+import { useFacingStore } from '@/stores/facing';
+
+import { Label } from '../ui/Label';
+import { Notice } from '../ui/Notice';
+
+export function CompassHint(): ReactElement | null {
+  const { compass } = useStrings();
+  const { source, isSensorMissing, isMagnetic, needsCalibration } = useFacingStore();
+  const hints = {
+    course: compass.course,
+    heading: isMagnetic ? compass.magnetic : compass.flat,
+    north: isSensorMissing && compass.missingHint,
+  };
+  return (
+    <>
+      {isSensorMissing && <Notice text={compass.missing} />}
+      {source === 'heading' && needsCalibration && <Notice text={compass.calibrate} />}
+      {hints[source] && (
+        <Label size="sm" tone="second" isCentred>
+          {hints[source]}
+        </Label>
+      )}
+    </>
+  );
+}

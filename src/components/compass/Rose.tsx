@@ -1,0 +1,80 @@
+/** The compass face: a card that turns to north, and a needle towards the target. */
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import Svg, { Circle, Line, Text } from 'react-native-svg';
+
+import { usePalette, useStrings } from '@/hooks/usePreferences';
+import { useSighting } from '@/hooks/useSighting';
+import type { Place } from '@/types/place';
+
+import { Arrow, Pointer } from '../position/Pointer';
+import { Label } from '../ui/Label';
+
+const FONT = Platform.select({ web: 'system-ui, sans-serif' });
+
+function Needle({ place, size }: { place: Place; size: number }): ReactElement {
+  const { direction, hasArrow, isOld } = useSighting(place, (seen, { signal }) => ({
+    direction: seen.direction,
+    hasArrow: seen.bearing !== null,
+    isOld: signal === 'old',
+  }));
+  return hasArrow ? (
+    <Arrow target={place} size={size} isDimmed={isOld} testID="compass-needle" />
+  ) : (
+    <Label size="huge" weight="700" tone={isOld ? 'faint' : 'ink'}>
+      {direction}
+    </Label>
+  );
+}
+
+export function Rose({ place, size }: { place?: Place; size: number }): ReactElement {
+  const palette = usePalette();
+  const { points } = useStrings();
+  return (
+    <View style={[styles.rose, { width: size, height: size }]}>
+      <Pointer style={StyleSheet.absoluteFill}>
+        <Svg width={size} height={size} viewBox="-50 -50 100 100">
+          <Circle r={48} fill={palette.card} stroke={palette.raised} strokeWidth={2} />
+          {points.map((name, index) => {
+            const transform = `rotate(${index * 22.5})`;
+            return index % 4 === 0 ? (
+              <Text
+                key={name}
+                y={-37}
+                transform={transform}
+                fontSize={8}
+                fontWeight="600"
+                fontFamily={FONT}
+                textAnchor="middle"
+                fill={index === 0 ? palette.danger : palette.second}
+              >
+                {name}
+              </Text>
+            ) : (
+              <Line
+                key={name}
+                y1={-44}
+                y2={index % 2 ? -41.5 : -39}
+                transform={transform}
+                stroke={palette.outline}
+                strokeWidth={0.7}
+              />
+            );
+          })}
+        </Svg>
+      </Pointer>
+      <View>
+        {place ? (
+          <Needle place={place} size={size * 0.62} />
+        ) : (
+          <Arrow size={size * 0.62} testID="compass-needle" />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Clipped, since the turning card's corners would otherwise widen the page.
+  rose: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+});

@@ -1,0 +1,98 @@
+/** The form of both Add place and Edit place. */
+import { type ReactElement, useRef, useState } from 'react';
+import type { ScrollView, TextInput } from 'react-native';
+
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { FORM_TABS, type FormStart, usePlaceForm } from '@/hooks/usePlaceForm';
+import { useStrings } from '@/hooks/usePreferences';
+import { useRefusal } from '@/hooks/useRefusal';
+import { addPlace, editPlace, removePlace, usePlacesStore } from '@/stores/places';
+import { ask } from '@/stores/question';
+import type { Place } from '@/types/place';
+import { nameProblem } from '@/utils/places/details';
+
+import { ActionButton } from '../ui/ActionButton';
+import { BottomBar, Column } from '../ui/Column';
+import { Options } from '../ui/Options';
+import { GROW } from '../ui/Panel';
+import { AddressTab } from './AddressTab';
+import { CoordinatesTab } from './CoordinatesTab';
+import { CurrentTab } from './CurrentTab';
+import { DetailFields } from './DetailFields';
+import { SpotPreview } from './SpotPreview';
+
+const TABS = { address: AddressTab, coords: CoordinatesTab, current: CurrentTab };
+const TAB_IDS = { address: 'tab-address', coords: 'tab-coordinates', current: 'tab-current' };
+
+export function PlaceForm(start: FormStart): ReactElement {
+  const { form: words, common } = useStrings();
+  const form = usePlaceForm(start);
+  const leave = useLeaveGuard(form.isDirty);
+  const refuse = useRefusal();
+  const [hasTried, setTried] = useState(false);
+  const isSaved = useRef(false);
+  const scroller = useRef<ScrollView>(null);
+  const nameRef = useRef<TextInput>(null);
+  const noteRef = useRef<TextInput>(null);
+  const { place } = start;
+  const Tab = TABS[form.tab];
+
+  function showFirstError(): void {
+    setTried(true);
+    if (!form.spot) scroller.current?.scrollTo({ y: 0 });
+    else (nameProblem(form.details.name) ? nameRef : noteRef).current?.focus();
+  }
+
+  function save(): void {
+    if (!form.result) return showFirstError();
+    if (isSaved.current) return;
+    // Another browser tab may have deleted the place meanwhile; the user's text is then saved afresh.
+    const existing = usePlacesStore.getState().value.find(({ id }) => id === place?.id);
+    isSaved.current = existing ? editPlace(existing.id, form.result) : addPlace(form.result);
+    if (isSaved.current) leave();
+    else refuse();
+  }
+
+  async function remove({ id, name }: Place): Promise<void> {
+    const question = {
+      title: words.deleteTitle(name),
+      body: words.deleteBody,
+      confirm: words.delete,
+      cancel: common.cancel,
+    };
+    if (!(await ask({ ...question, isDestructive: true }))) return;
+    removePlace(id);
+    leave();
+  }
+
+  return (
+    <>
+      <Column ref={scroller}>
+        <Options
+          isTabs
+          label={words.how}
+          values={FORM_TABS}
+          names={words.tabs}
+          testIDs={TAB_IDS}
+          minWidth={96}
+          chosen={form.tab}
+          onChoose={form.setTab}
+        />
+        <Tab form={form} hasTried={hasTried} />
+        {form.spot && <SpotPreview spot={form.spot} />}
+        <DetailFields form={form} hasTried={hasTried} nameRef={nameRef} noteRef={noteRef} />
+      </Column>
+      <BottomBar>
+        {place && (
+          <ActionButton
+            label={words.delete}
+            icon="trash-outline"
+            testID="delete-place"
+            onPress={() => remove(place)}
+          />
+        )}
+        <ActionButton label={common.save} emphasis="filled" testID="save-place" onPress={save} style={GROW} />
+      </BottomBar>
+    </>
+  );
+}

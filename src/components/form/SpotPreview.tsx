@@ -1,0 +1,32 @@
+/** The position as it was understood, with how far off it lies: a swapped pair shows before it is saved. */
+import type { ReactElement } from 'react';
+
+import { useSetting, useStrings } from '@/hooks/usePreferences';
+import { usePositionStore } from '@/stores/position';
+import type { Spot } from '@/types/place';
+import { formatPoint } from '@/utils/format/coordinates';
+import { locate } from '@/utils/places/sighting';
+
+import { Label } from '../ui/Label';
+import { Panel } from '../ui/Panel';
+
+export function SpotPreview({ spot }: { spot: Spot }): ReactElement {
+  const strings = useStrings();
+  const unit = useSetting('unit');
+  const isOld = usePositionStore((state) => state.signal === 'old');
+  const away = usePositionStore(({ from }) => {
+    const { distance, direction } = locate(spot, from, unit, strings);
+    return from && `${distance} · ${direction}`;
+  });
+  return (
+    <Panel accessible testID="spot-preview">
+      {spot.address && <Label weight="600">{spot.address}</Label>}
+      <Label weight={spot.address ? '400' : '600'}>{formatPoint(spot)}</Label>
+      {away && (
+        <Label weight="600" tone={isOld ? 'faint' : 'accent'}>
+          {away}
+        </Label>
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,20 @@
+/** A page with nothing to show, and the way back to the list. */
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useStrings } from '@/hooks/usePreferences';
+
+import { ActionButton } from '../ui/ActionButton';
+import { Blank } from '../ui/Blank';
+import { Column } from '../ui/Column';
+
+export function DeadEnd({ title, hint }: { title: string; hint: string }): ReactElement {
+  const { common } = useStrings();
+  return (
+    <Column>
+      <Blank icon="trail-sign-outline" title={title} hint={hint}>
+        <ActionButton label={common.toList} emphasis="filled" onPress={() => router.dismissTo('/')} />
+      </Blank>
+    </Column>
+  );
+}

@@ -1,0 +1,91 @@
+/** Every page's frame: the one header, the app-wide notices, and clearance from notches and the keyboard. */
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { usePalette, useStrings } from '@/hooks/usePreferences';
+import { locationService } from '@/services/location';
+import { space, TOUCH } from '@/theme/metrics';
+
+import { GlyphButton } from '../ui/ActionButton';
+import { Label } from '../ui/Label';
+import { StorageNotice } from './StorageNotice';
+
+interface ScreenProps {
+  title: string;
+  /** The list's toolbar. A page with one is the root, and has no way back. */
+  toolbar?: ReactNode;
+  /** No bar, only the way back, over the page's corner. */
+  isBare?: boolean;
+  children: ReactNode;
+}
+
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function Screen({ title, toolbar, isBare, children }: ScreenProps): ReactElement {
+  const { page, bar, rule, tint } = usePalette();
+  const { common } = useStrings();
+  const insets = useSafeAreaInsets();
+  const sides = { paddingLeft: insets.left, paddingRight: insets.right };
+  const back = <GlyphButton label={common.back} icon="arrow-back" onPress={goBack} />;
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: page }]}>
+      <View
+        style={[
+          sides,
+          { paddingTop: insets.top },
+          !isBare && [styles.ruled, { backgroundColor: bar, borderColor: rule }],
+        ]}
+      >
+        {!isBare && (
+          <View style={styles.header}>
+            {!toolbar && back}
+            <Label
+              size="lg"
+              weight="600"
+              role="heading"
+              numberOfLines={toolbar ? 1 : 2}
+              style={toolbar ? styles.rootTitle : styles.title}
+            >
+              {title}
+            </Label>
+            {toolbar}
+          </View>
+        )}
+      </View>
+      {locationService.isSimulated && (
+        <Label
+          size="xs"
+          tone="accent"
+          weight="600"
+          isCentred
+          style={[styles.simulated, { backgroundColor: tint }]}
+        >
+          {common.simulated}
+        </Label>
+      )}
+      <View style={[styles.fill, sides, { paddingBottom: insets.bottom }]}>
+        <StorageNotice />
+        <View style={styles.fill}>
+          {children}
+          {isBare && <View style={styles.corner}>{back}</View>}
+        </View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  ruled: { borderBottomWidth: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: space.xs },
+  title: { flex: 1, textAlign: 'center', marginRight: TOUCH },
+  rootTitle: { flex: 1, marginLeft: 12 },
+  simulated: { padding: space.xs },
+  corner: { position: 'absolute', top: space.xs, left: space.xs },
+});

@@ -1,0 +1,59 @@
+/** The places under a tapped pin. */
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useStrings } from '@/hooks/usePreferences';
+import { useRoom } from '@/hooks/useRoom';
+import { space } from '@/theme/metrics';
+import type { Place } from '@/types/place';
+import { type Frame, frameAround } from '@/utils/geo/frame';
+
+import { CATEGORY_ICONS } from '../places/icons';
+import { ActionButton } from '../ui/ActionButton';
+import { LinkRow } from '../ui/LinkRow';
+import { Panel } from '../ui/Panel';
+
+interface PinCalloutProps {
+  places: Place[];
+  /** Whichever end of the plot leaves the pin in view. */
+  isAtTop: boolean;
+  onOpen: (place: Place) => void;
+  onZoom: (frame: Frame) => void;
+}
+
+const ROW_HEIGHT = 56;
+
+export function PinCallout({ places, isAtTop, onOpen, onZoom }: PinCalloutProps): ReactElement {
+  const { map } = useStrings();
+  const { textScale } = useRoom();
+  return (
+    <Panel testID="map-callout" style={[styles.callout, isAtTop ? styles.top : styles.bottom]}>
+      <View style={{ height: Math.min(places.length, 2.5) * ROW_HEIGHT * textScale, flexShrink: 1 }}>
+        <FlashList
+          data={places}
+          renderItem={({ item }) => (
+            <LinkRow label={item.name} icon={CATEGORY_ICONS[item.category]} onPress={() => onOpen(item)} />
+          )}
+        />
+      </View>
+      {places.length > 1 && (
+        <ActionButton label={map.zoomIn} icon="search-outline" onPress={() => onZoom(frameAround(places))} />
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  callout: {
+    position: 'absolute',
+    alignSelf: 'center',
+    width: '94%',
+    maxWidth: 400,
+    maxHeight: '90%',
+    gap: space.sm,
+    padding: space.sm,
+  },
+  top: { top: space.sm },
+  bottom: { bottom: space.sm },
+});

@@ -1,0 +1,2 @@
+/** react-native-maps has no web build. */
+export { PinPlot as PlacesMap } from './PinPlot';

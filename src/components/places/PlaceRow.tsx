@@ -1,0 +1,126 @@
+/** One place with its distance, direction and travel time, in the list and under the speedometer. */
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { usePalette, useStrings } from '@/hooks/usePreferences';
+import { useRoom } from '@/hooks/useRoom';
+import { useSighting } from '@/hooks/useSighting';
+import { corner, space } from '@/theme/metrics';
+import type { Place } from '@/types/place';
+
+import { Arrow } from '../position/Pointer';
+import { Glyph } from '../ui/Glyph';
+import { Label } from '../ui/Label';
+import { usePanelStyle } from '../ui/Panel';
+import { Touch, type TouchProps } from '../ui/Touch';
+import { CATEGORY_ICONS } from './icons';
+import { parkedText } from './parkedText';
+
+interface PlaceRowProps extends TouchProps {
+  place: Place;
+}
+
+/** Column widths under which the icon tile goes, and under which the figures move below the name. */
+const TILE_FROM = 350;
+const ONE_LINE_FROM = 270;
+
+export function PlaceRow({ place, style, ...touch }: PlaceRowProps): ReactElement {
+  const strings = useStrings();
+  const { list } = strings;
+  const { tint } = usePalette();
+  const panel = usePanelStyle();
+  const { column, textScale } = useRoom();
+  const { distance, direction, eta, arrival, hasArrow, isRoad, isOld, parked } = useSighting(
+    place,
+    (seen, { signal, now }) => ({
+      distance: seen.distance,
+      direction: seen.direction,
+      eta: seen.eta,
+      arrival: seen.arrival,
+      hasArrow: seen.bearing !== null,
+      isRoad: seen.journey?.isRoad ?? false,
+      isOld: signal === 'old',
+      parked: parkedText(place, now, strings),
+    }),
+  );
+
+  const tone = isOld ? 'faint' : 'ink';
+  const way = (isRoad && list.road) || (place.isCar && list.onFoot);
+  const spoken = arrival
+    ? [
+        distance,
+        strings.spokenDirection(direction),
+        eta,
+        way,
+        list.arriving(arrival),
+        isOld && list.oldPosition,
+      ]
+    : [list.noDistance];
+  const isStacked = column < ONE_LINE_FROM;
+
+  return (
+    <Touch
+      testID="place-row"
+      aria-label={[place.name, ...spoken, parked].filter(Boolean).join(', ')}
+      style={[panel, styles.row, isStacked && styles.stacked, style]}
+      {...touch}
+    >
+      {column >= TILE_FROM && (
+        <View style={[styles.tile, { backgroundColor: tint }]}>
+          <Glyph name={CATEGORY_ICONS[place.category]} tone="accent" />
+        </View>
+      )}
+      <View style={!isStacked && styles.words}>
+        <Label testID="place-name" weight="600" tone={tone} numberOfLines={isStacked ? 2 : 1}>
+          {place.name}
+        </Label>
+        <View style={styles.times}>
+          <Label testID="place-eta" size="sm" tone="second">
+            {eta}
+          </Label>
+          {arrival && way && (
+            <Label size="sm" tone={isRoad ? 'accent' : 'second'}>
+              {way}
+            </Label>
+          )}
+          {arrival && !parked && (
+            <Label testID="place-arrival" size="sm" tone="second">
+              {`· ${arrival}`}
+            </Label>
+          )}
+        </View>
+        {parked && (
+          <Label size="sm" tone="second">
+            {parked}
+          </Label>
+        )}
+      </View>
+      <View style={styles.figures}>
+        <Label testID="place-distance" size="xl" weight="700" tone={tone}>
+          {distance}
+        </Label>
+        <View style={[styles.direction, { minWidth: 38 * textScale }]}>
+          {hasArrow && <Arrow target={place} size={26} isDimmed={isOld} testID="place-arrow" />}
+          <Label
+            testID="place-direction"
+            size="xs"
+            weight="600"
+            tone={arrival && !hasArrow && !isOld ? 'good' : 'second'}
+          >
+            {direction}
+          </Label>
+        </View>
+      </View>
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: 70, paddingRight: space.sm },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
+  tile: { width: 36, height: 36, alignItems: 'center', justifyContent: 'center', borderRadius: corner.md },
+  words: { flex: 1, gap: 2 },
+  times: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
+  figures: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.xs },
+  direction: { alignItems: 'center' },
+});

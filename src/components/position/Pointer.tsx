@@ -1,0 +1,62 @@
+/** Turns its content towards a place, or north, relative to the way the user faces. It never renders to turn. */
+import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
+
+import { usePalette } from '@/hooks/usePreferences';
+import { facingDegrees } from '@/stores/facing';
+import { type PositionState, usePositionStore } from '@/stores/position';
+import { createTurningAngle } from '@/stores/turningAngle';
+import type { Point } from '@/types/position';
+import { bearingDeg } from '@/utils/geo/sphere';
+
+interface PointerProps {
+  /** North when absent. */
+  target?: Point;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+  children: ReactNode;
+}
+
+function bearingTo(target: Point | undefined, { from }: PositionState): number {
+  return target && from ? bearingDeg(from, target) : 0;
+}
+
+export function Pointer({ target, style, testID, children }: PointerProps): ReactElement {
+  // A new target gets a new angle, so that a recycled row does not swing round from the last place.
+  const { degrees, turnTo } = useMemo(
+    () => createTurningAngle(bearingTo(target, usePositionStore.getState())),
+    [target],
+  );
+  useEffect(() => {
+    turnTo(bearingTo(target, usePositionStore.getState()));
+    return usePositionStore.subscribe((state) => turnTo(bearingTo(target, state)));
+  }, [target, turnTo]);
+
+  const turned = useAnimatedStyle(
+    () => ({ transform: [{ rotate: `${degrees.get() - facingDegrees.get()}deg` }] }),
+    [degrees],
+  );
+  return (
+    <Animated.View aria-hidden testID={testID} style={[style, turned]}>
+      {children}
+    </Animated.View>
+  );
+}
+
+interface ArrowProps extends Pick<PointerProps, 'target' | 'testID'> {
+  size: number;
+  isDimmed?: boolean;
+}
+
+export function Arrow({ size, isDimmed, ...pointer }: ArrowProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <Pointer {...pointer}>
+      <Svg width={size} height={size} viewBox="0 0 24 24">
+        <Path d="M12 1 19 21 12 16.8 5 21Z" fill={isDimmed ? palette.faint : palette.accent} />
+      </Svg>
+    </Pointer>
+  );
+}

@@ -1,0 +1,87 @@
+/** A button with words, and one with an icon alone. */
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { usePalette } from '@/hooks/usePreferences';
+import { corner, space } from '@/theme/metrics';
+import type { Palette, Tone } from '@/theme/palette';
+
+import { Glyph, type GlyphName } from './Glyph';
+import { Label } from './Label';
+import { Touch, type TouchProps } from './Touch';
+
+type Emphasis = 'filled' | 'plain' | 'tinted' | 'destructive';
+
+const COLOURS: Record<Emphasis, [keyof Palette, Tone]> = {
+  filled: ['accent', 'page'],
+  plain: ['raised', 'ink'],
+  tinted: ['tint', 'accent'],
+  destructive: ['danger', 'page'],
+};
+
+interface ActionButtonProps extends TouchProps {
+  label: string;
+  icon?: GlyphName;
+  emphasis?: Emphasis;
+  isLarge?: boolean;
+}
+
+export function ActionButton({
+  label,
+  icon,
+  emphasis = 'plain',
+  isLarge,
+  style,
+  ...rest
+}: ActionButtonProps): ReactElement {
+  const [surface, tone] = COLOURS[emphasis];
+  const backgroundColor = usePalette()[surface];
+  return (
+    <Touch
+      aria-label={label}
+      style={[styles.button, isLarge && styles.large, { backgroundColor }, style]}
+      {...rest}
+    >
+      {icon && <Glyph name={icon} tone={tone} size={isLarge ? 22 : 18} />}
+      <Label size={isLarge ? 'lg' : 'sm'} tone={tone} weight="600" isCentred style={styles.label}>
+        {label}
+      </Label>
+    </Touch>
+  );
+}
+
+interface GlyphButtonProps extends TouchProps {
+  label: string;
+  icon: GlyphName;
+  /** The round, tinted form. */
+  isRound?: boolean;
+}
+
+export function GlyphButton({ label, icon, isRound, style, ...rest }: GlyphButtonProps): ReactElement {
+  const backgroundColor = usePalette().tint;
+  return (
+    <Touch
+      aria-label={label}
+      style={[styles.glyph, isRound && [styles.round, { backgroundColor }], style]}
+      {...rest}
+    >
+      <Glyph name={icon} size={isRound ? 28 : 24} tone={isRound ? 'accent' : 'second'} />
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: 12,
+    paddingVertical: space.sm,
+    borderRadius: corner.md,
+  },
+  large: { minHeight: 56 },
+  label: { flexShrink: 1 },
+  glyph: { alignItems: 'center', justifyContent: 'center' },
+  round: { width: 56, height: 56, borderRadius: corner.pill },
+});

@@ -1,0 +1,60 @@
+/** A text field with its label above and its error below. */
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import { useLook, usePalette } from '@/hooks/usePreferences';
+import { corner, space, TOUCH, typeScale } from '@/theme/metrics';
+import { BROWSER_TEXT_SCALE } from '@/theme/textScale';
+
+import { Label } from './Label';
+
+interface FieldProps extends TextInputProps {
+  label: string;
+  error?: string | null;
+  ref?: Ref<TextInput>;
+}
+
+export function Field({ label, error, ...rest }: FieldProps): ReactElement {
+  const palette = usePalette();
+  const keyboardAppearance = useLook();
+  const colours = {
+    color: palette.ink,
+    backgroundColor: palette.card,
+    borderColor: error ? palette.danger : palette.outline,
+  };
+  return (
+    <View style={styles.field}>
+      <Label size="sm" weight="600" tone="second" aria-hidden>
+        {label}
+      </Label>
+      <TextInput
+        aria-label={label}
+        keyboardAppearance={keyboardAppearance}
+        placeholderTextColor={palette.faint}
+        style={[styles.input, colours, rest.multiline && styles.multiline]}
+        {...rest}
+      />
+      {error && <Problem>{error}</Problem>}
+    </View>
+  );
+}
+
+export function Problem({ children }: { children: string }): ReactElement {
+  return (
+    <Label size="sm" tone="danger" role="alert">
+      {children}
+    </Label>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.xs },
+  input: {
+    minHeight: TOUCH,
+    padding: 12,
+    borderWidth: 1,
+    borderRadius: corner.md,
+    fontSize: typeScale.md * BROWSER_TEXT_SCALE,
+  },
+  multiline: { minHeight: 2 * TOUCH, textAlignVertical: 'top' },
+});

@@ -1,0 +1,44 @@
+/** A banner that names a problem and, where there is one, its remedy. */
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { usePalette } from '@/hooks/usePreferences';
+import { space } from '@/theme/metrics';
+
+import { ActionButton } from './ActionButton';
+import { Glyph } from './Glyph';
+import { Label } from './Label';
+import { Panel } from './Panel';
+
+interface NoticeProps {
+  text: string;
+  action?: { label: string; onPress: () => void };
+  testID?: string;
+}
+
+export function Notice({ text, action, testID }: NoticeProps): ReactElement {
+  const borderColor = usePalette().caution;
+  return (
+    <Panel testID={testID} style={[styles.notice, { borderColor }]}>
+      <View style={styles.message}>
+        <Glyph name="warning-outline" tone="caution" />
+        <Label size="sm" role="alert" style={styles.text}>
+          {text}
+        </Label>
+      </View>
+      {action && <ActionButton {...action} />}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    gap: space.sm,
+  },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 200, flexDirection: 'row', gap: space.sm },
+  text: { flex: 1 },
+});

@@ -1,0 +1,83 @@
+/** One choice among a few, in equal widths. */
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { usePalette } from '@/hooks/usePreferences';
+import { useRoom } from '@/hooks/useRoom';
+import { corner, space } from '@/theme/metrics';
+
+import { Glyph, type GlyphName } from './Glyph';
+import { Label } from './Label';
+import { Touch } from './Touch';
+
+interface OptionsProps<Value extends string> {
+  label: string;
+  values: readonly Value[];
+  names: Record<Value, string>;
+  chosen: Value;
+  onChoose: (value: Value) => void;
+  icons?: Record<Value, GlyphName>;
+  testIDs?: Record<Value, string>;
+  /** The width that the longest name needs at the normal text size. */
+  minWidth?: number;
+  isTabs?: boolean;
+}
+
+export function Options<Value extends string>(props: OptionsProps<Value>): ReactElement {
+  const { label, values, names, chosen, onChoose, icons, testIDs, minWidth = 60, isTabs } = props;
+  const palette = usePalette();
+  const width = useRoom().column - 2 * space.md;
+  // Only counts that fill each line, so that the widths stay equal.
+  const columns = [4, 3, 2].find((count) => values.length % count === 0 && count * minWidth <= width) ?? 1;
+  const isStacked = width / columns < 88;
+
+  return (
+    <View role={isTabs ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.group}>
+      {values.map((value) => {
+        const isChosen = value === chosen;
+        const tone = isChosen ? 'accent' : 'second';
+        return (
+          <Touch
+            key={value}
+            {...(isTabs
+              ? { role: 'tab', 'aria-selected': isChosen }
+              : { role: 'radio', 'aria-checked': isChosen })}
+            aria-label={names[value]}
+            testID={testIDs?.[value]}
+            onPress={() => onChoose(value)}
+            style={[
+              styles.option,
+              isStacked && styles.stacked,
+              {
+                flexBasis: `${100 / columns - 4}%`,
+                backgroundColor: isChosen ? palette.tint : palette.raised,
+                borderColor: isChosen ? palette.accent : palette.raised,
+              },
+            ]}
+          >
+            {icons && <Glyph name={icons[value]} size={18} tone={tone} />}
+            <Label size="sm" weight="600" tone={tone} isCentred style={styles.name}>
+              {names[value]}
+            </Label>
+          </Touch>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  option: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: space.xs,
+    padding: space.xs,
+    borderWidth: 1,
+    borderRadius: corner.md,
+  },
+  stacked: { flexDirection: 'column' },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,27 @@
+/** The settings, and the look and language that follow from them and the device. */
+import { useColorScheme } from 'react-native';
+
+import { type Strings, stringsFor } from '@/i18n';
+import { useLocaleStore } from '@/stores/locale';
+import { useSettingsStore } from '@/stores/settings';
+import { type Palette, PALETTES } from '@/theme/palette';
+import type { Settings } from '@/types/settings';
+
+export function useSetting<Key extends keyof Settings>(key: Key): Settings[Key] {
+  return useSettingsStore((state) => state.value[key]);
+}
+
+export function useLook(): 'light' | 'dark' {
+  const appearance = useSetting('appearance');
+  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return appearance === 'system' ? system : appearance;
+}
+
+export function usePalette(): Palette {
+  return PALETTES[useLook()];
+}
+
+export function useStrings(): Strings {
+  const choice = useSetting('language');
+  return useLocaleStore((locale) => stringsFor(choice, locale.languages));
+}

@@ -1,0 +1,20 @@
+/** How much room there is, counted in text rather than pixels, so that large text gets the narrow layouts. */
+import { useWindowDimensions } from 'react-native';
+
+import { COLUMN } from '@/theme/metrics';
+import { BROWSER_TEXT_SCALE } from '@/theme/textScale';
+
+export interface Room {
+  textScale: number;
+  /** Landscape, with room for two columns. */
+  isWide: boolean;
+  /** The width of one column, divided by the text scale. */
+  column: number;
+}
+
+export function useRoom(): Room {
+  const { width, height, fontScale } = useWindowDimensions();
+  const textScale = fontScale * BROWSER_TEXT_SCALE;
+  const isWide = width > height && width >= 560;
+  return { textScale, isWide, column: Math.min(COLUMN, isWide ? width / 2 : width) / textScale };
+}

@@ -1,0 +1,15 @@
+/** One of the trip's speeds, as the digits to show. */
+import { usePositionStore } from '@/stores/position';
+import { formatSpeed } from '@/utils/format/speed';
+
+import { useSetting } from './usePreferences';
+
+export function useSpeedText(which: 'speedMs' | 'maxMs' | 'averageMs'): string {
+  const unit = useSetting('unit');
+  const mode = useSetting('travelMode');
+  return usePositionStore((state) => formatSpeed(state.reading[which], unit, mode));
+}
+
+export function useIsOverLimit(): boolean {
+  return usePositionStore((state) => state.warning.isOver);
+}

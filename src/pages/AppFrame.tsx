@@ -1,0 +1,32 @@
+/** The root of the app: starts the stores, and holds the stack and the dialog. */
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { QuestionDialog } from '@/components/frame/QuestionDialog';
+import { useLook, usePalette, useStrings } from '@/hooks/usePreferences';
+import { dressWindow } from '@/services/windowDress';
+import { startUp } from '@/stores/startUp';
+
+export function AppFrame(): ReactElement {
+  const { page } = usePalette();
+  const look = useLook();
+  const { code } = useStrings();
+  useEffect(() => startUp(), []);
+  useEffect(() => dressWindow(page, look, code), [page, look, code]);
+
+  return (
+    <GestureHandlerRootView>
+      <StatusBar style={look === 'dark' ? 'light' : 'dark'} />
+      <Stack
+        screenOptions={{
+          headerShown: false,
+          animation: 'slide_from_right',
+          contentStyle: { backgroundColor: page },
+        }}
+      />
+      <QuestionDialog />
+    </GestureHandlerRootView>
+  );
+}

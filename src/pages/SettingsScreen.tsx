@@ -1,0 +1,79 @@
+/** Settings. */
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Screen } from '@/components/frame/Screen';
+import { ModeOptions } from '@/components/places/ModeOptions';
+import { ModeSpeedField } from '@/components/settings/ModeSpeedField';
+import { Column } from '@/components/ui/Column';
+import { LinkRow } from '@/components/ui/LinkRow';
+import { Options } from '@/components/ui/Options';
+import { Cluster, Section } from '@/components/ui/Panel';
+import { useStrings } from '@/hooks/usePreferences';
+import { changeSettings, useSettingsStore } from '@/stores/settings';
+import { APPEARANCES, LANGUAGE_CHOICES, TRAVEL_MODES, UNITS } from '@/types/settings';
+
+const HALF = { flexGrow: 1, flexBasis: '40%' } as const;
+
+export function SettingsScreen(): ReactElement {
+  const { settings, units, list, display, help, about } = useStrings();
+  const { unit, appearance, language } = useSettingsStore((state) => state.value);
+  return (
+    <Screen title={settings.title}>
+      <Column>
+        <Section title={settings.unit}>
+          <Options
+            label={settings.unit}
+            values={UNITS}
+            names={units}
+            minWidth={100}
+            chosen={unit}
+            onChoose={(chosen) => changeSettings({ unit: chosen })}
+          />
+        </Section>
+        <Section title={list.mode}>
+          <ModeOptions />
+        </Section>
+        <Section title={settings.speeds}>
+          <Cluster>
+            {TRAVEL_MODES.map((mode) => (
+              <View key={`${mode}-${unit}`} style={HALF}>
+                <ModeSpeedField mode={mode} unit={unit} />
+              </View>
+            ))}
+          </Cluster>
+        </Section>
+        <LinkRow
+          label={display.title}
+          icon="list-outline"
+          onPress={() => router.navigate('/settings/display')}
+        />
+        <Section title={settings.appearance}>
+          <Options
+            label={settings.appearance}
+            values={APPEARANCES}
+            names={settings.appearances}
+            chosen={appearance}
+            onChoose={(chosen) => changeSettings({ appearance: chosen })}
+          />
+        </Section>
+        <Section title={settings.language}>
+          <Options
+            label={settings.language}
+            values={LANGUAGE_CHOICES}
+            names={settings.languages}
+            chosen={language}
+            onChoose={(chosen) => changeSettings({ language: chosen })}
+          />
+        </Section>
+        <LinkRow label={help.title} icon="help-circle-outline" onPress={() => router.navigate('/help')} />
+        <LinkRow
+          label={about.title}
+          icon="information-circle-outline"
+          onPress={() => router.navigate('/about')}
+        />
+      </Column>
+    </Screen>
+  );
+}
