@@ -2,7 +2,7 @@
 import { useWindowDimensions } from 'react-native';
 
 import { COLUMN } from '@/theme/metrics';
-import { BROWSER_TEXT_SCALE } from '@/theme/textScale';
+import { BROWSER_TEXT_SCALE } from '@/theme/font';
 
 export interface Room {
   textScale: number;

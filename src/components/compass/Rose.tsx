@@ -1,16 +1,15 @@
 /** The compass face: a card that turns to north, and a needle towards the target. */
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Text } from 'react-native-svg';
 
 import { usePalette, useStrings } from '@/hooks/usePreferences';
 import { useSighting } from '@/hooks/useSighting';
+import { SVG_FONT } from '@/theme/font';
 import type { Place } from '@/types/place';
 
 import { Arrow, Pointer } from '../position/Pointer';
 import { Label } from '../ui/Label';
-
-const FONT = Platform.select({ web: 'system-ui, sans-serif' });
 
 function Needle({ place, size }: { place: Place; size: number }): ReactElement {
   const { direction, hasArrow, isOld } = useSighting(place, (seen, { signal }) => ({
@@ -44,7 +43,7 @@ export function Rose({ place, size }: { place?: Place; size: number }): ReactEle
                 transform={transform}
                 fontSize={8}
                 fontWeight="600"
-                fontFamily={FONT}
+                fontFamily={SVG_FONT}
                 textAnchor="middle"
                 fill={index === 0 ? palette.danger : palette.second}
               >

@@ -32,7 +32,7 @@ export function DetailFigures({ place }: { place: Place }): ReactElement {
       : undefined,
     arrival: arrival ?? UNKNOWN,
     travel: journey ? formatDistance(journey.metres, unit) : UNKNOWN,
-    isRoad: journey?.isRoad,
+    basis: journey ? (journey.isRoad ? list.road : detail.estimated) : undefined,
     isDimmed: signal === 'old',
     parked: parkedText(place, now, strings),
   }));
@@ -55,7 +55,8 @@ export function DetailFigures({ place }: { place: Place }): ReactElement {
         <Figure testID="detail-bearing" title={detail.bearing} value={seen.bearing} isDimmed={isDimmed} />
         <Figure
           testID="detail-travel"
-          title={seen.isRoad ? detail.roadDistance : detail.travel}
+          title={detail.travel}
+          unit={seen.basis}
           value={seen.travel}
           isDimmed={isDimmed}
         />

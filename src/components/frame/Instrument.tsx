@@ -55,14 +55,14 @@ export function Instrument({
       <View style={styles.columns}>
         {isWide && <View style={styles.beside}>{face(size)}</View>}
         <View style={styles.fill}>
-          <ScrollView tabIndex={0} contentContainerStyle={[CENTRED, isWide && styles.middle]}>
-            <View style={styles.body}>
+          <ScrollView tabIndex={0} contentContainerStyle={[CENTRED, styles.middle]}>
+            <View style={[styles.body, !isWide && styles.tall]}>
               <View style={styles.status}>
                 <GpsBadge />
                 {hasArrow && <NorthUpNote />}
               </View>
               <AccessNotice />
-              {!isWide && face(size)}
+              {!isWide && <View style={styles.middle}>{face(size)}</View>}
               {children}
             </View>
             {!isBarFixed && bar}
@@ -79,6 +79,7 @@ const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
   beside: { flex: 1, justifyContent: 'center' },
   middle: { flexGrow: 1, justifyContent: 'center' },
+  tall: { flexGrow: 1 },
   body: { gap: space.sm, paddingHorizontal: space.md, paddingTop: space.sm },
   status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
   controls: { paddingHorizontal: space.md, paddingTop: space.sm, paddingBottom: 12 },

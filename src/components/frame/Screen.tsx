@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePalette, useStrings } from '@/hooks/usePreferences';
 import { locationService } from '@/services/location';
-import { space, TOUCH } from '@/theme/metrics';
+import { BAR_TEXT_GROWTH, space, TOUCH } from '@/theme/metrics';
 
 import { GlyphButton } from '../ui/ActionButton';
 import { Label } from '../ui/Label';
@@ -49,6 +49,7 @@ export function Screen({ title, toolbar, isBare, children }: ScreenProps): React
               size="lg"
               weight="600"
               role="heading"
+              maxFontSizeMultiplier={BAR_TEXT_GROWTH}
               numberOfLines={toolbar ? 1 : 2}
               style={toolbar ? styles.rootTitle : styles.title}
             >

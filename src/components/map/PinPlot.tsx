@@ -65,6 +65,7 @@ export function PinPlot({ places, actions }: MapProps): ReactElement {
       <Label size="xs" tone="second" style={styles.note}>
         {map.plain}
       </Label>
+      {projection && <UserDot projection={projection} />}
       {pins.map((pin) => (
         <PlotPin
           key={pin.places[0].id}
@@ -72,7 +73,6 @@ export function PinPlot({ places, actions }: MapProps): ReactElement {
           onPress={actions && (() => setChosenId(pin.places[0].id))}
         />
       ))}
-      {projection && <UserDot projection={projection} />}
       {zoomed && (
         <ActionButton
           label={map.zoomOut}

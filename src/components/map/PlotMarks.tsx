@@ -1,12 +1,12 @@
 /** The marks on the pin plot. */
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { usePalette, useStrings } from '@/hooks/usePreferences';
 import { usePositionStore } from '@/stores/position';
 import { corner, TOUCH } from '@/theme/metrics';
-import type { Projection } from '@/utils/geo/frame';
+import type { Pixel, Projection } from '@/utils/geo/frame';
 import type { Pin } from '@/utils/geo/pins';
 
 import { CATEGORY_ICONS } from '../places/icons';
@@ -14,19 +14,16 @@ import { Glyph } from '../ui/Glyph';
 import { Label } from '../ui/Label';
 import { Touch } from '../ui/Touch';
 
-const DOT = 16;
+function centredOn({ x, y }: Pixel): StyleProp<ViewStyle> {
+  return [styles.target, { left: x - TOUCH / 2, top: y - TOUCH / 2 }];
+}
 
-export function PlotPin({
-  pin: { x, y, places },
-  onPress,
-}: {
-  pin: Pin;
-  onPress?: () => void;
-}): ReactElement {
+export function PlotPin({ pin, onPress }: { pin: Pin; onPress?: () => void }): ReactElement {
   const palette = usePalette();
   const { map } = useStrings();
+  const { places } = pin;
   const [{ name, isCar, category }] = places;
-  const position = [styles.target, { left: x - TOUCH / 2, top: y - TOUCH / 2 }];
+  const position = centredOn(pin);
   const head = (
     <View
       style={[
@@ -57,20 +54,24 @@ export function PlotPin({
   );
 }
 
-/** The only part of the plot that a fix redraws. */
+/** The only part of the plot that a fix redraws. Its ring still shows around a pin that covers the dot. */
 export function UserDot({ projection }: { projection: Projection }): ReactElement | null {
-  const { good, faint, page } = usePalette();
+  const { good, faint } = usePalette();
   const { map } = useStrings();
-  const isOld = usePositionStore((state) => state.signal === 'old');
+  const color = usePositionStore((state) => (state.signal === 'old' ? faint : good));
   const pixel = usePositionStore(useShallow(({ from }) => from && projection.toPixel(from)));
-  if (!pixel) return null;
-  const look = {
-    left: pixel.x - DOT / 2,
-    top: pixel.y - DOT / 2,
-    backgroundColor: isOld ? faint : good,
-    borderColor: page,
-  };
-  return <View accessible role="img" aria-label={map.you} style={[styles.dot, look]} />;
+  return (
+    pixel && (
+      <View
+        accessible
+        role="img"
+        aria-label={map.you}
+        style={[centredOn(pixel), styles.ring, { borderColor: color }]}
+      >
+        <View style={[styles.dot, { backgroundColor: color }]} />
+      </View>
+    )
+  );
 }
 
 const styles = StyleSheet.create({
@@ -83,12 +84,6 @@ const styles = StyleSheet.create({
   },
   head: { width: 34, height: 34, alignItems: 'center', justifyContent: 'center', borderRadius: corner.pill },
   car: { borderRadius: corner.md },
-  dot: {
-    position: 'absolute',
-    width: DOT,
-    height: DOT,
-    borderWidth: 2,
-    borderRadius: corner.pill,
-    pointerEvents: 'none',
-  },
+  ring: { borderWidth: 2, borderRadius: corner.pill, pointerEvents: 'none' },
+  dot: { width: 14, height: 14, borderRadius: corner.pill },
 });

@@ -1,11 +1,13 @@
 /** The list's bottom bar: Park here, Find car and Add. */
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useParking } from '@/hooks/useParking';
 import { useStrings } from '@/hooks/usePreferences';
+import { useRoom } from '@/hooks/useRoom';
 import { findCar, usePlacesStore } from '@/stores/places';
+import { space } from '@/theme/metrics';
 
 import { AwaitingFix } from '../position/AwaitingFix';
 import { ActionButton, GlyphButton } from '../ui/ActionButton';
@@ -18,6 +20,7 @@ export function ParkBar(): ReactElement {
   const carId = usePlacesStore((state) => findCar(state.value)?.id);
   const isEmpty = usePlacesStore((state) => state.isLoaded && state.value.length === 0);
   const { isWaiting, park, cancel, hasJustParked } = useParking();
+  const hasIcons = useRoom().column >= 320;
   const add = { label: list.add, testID: 'add-place', onPress: () => router.navigate('/place/new') };
 
   if (isWaiting) {
@@ -27,36 +30,37 @@ export function ParkBar(): ReactElement {
       </BottomBar>
     );
   }
+  const main = { emphasis: 'filled', icon: hasIcons ? 'car' : undefined, style: GROW } as const;
   return (
     <BottomBar>
-      {carId && (
+      <View style={styles.line}>
+        {carId && (
+          <ActionButton
+            {...main}
+            isLarge
+            label={car.find}
+            testID="find-car"
+            onPress={() => hasJustParked() || openPlace(carId)}
+          />
+        )}
         <ActionButton
-          label={car.find}
-          icon="car"
-          emphasis="filled"
+          {...(carId ? { style: styles.beside } : main)}
           isLarge
-          testID="find-car"
-          onPress={() => hasJustParked() || openPlace(carId)}
-          style={GROW}
+          label={car.park}
+          testID="park-here"
+          onPress={park}
         />
-      )}
-      <ActionButton
-        label={car.park}
-        testID="park-here"
-        onPress={park}
-        {...(carId
-          ? { style: styles.beside }
-          : { icon: 'car', emphasis: 'filled', isLarge: true, style: GROW })}
-      />
-      {isEmpty ? (
-        <ActionButton {...add} icon="add" emphasis="tinted" style={[GROW, styles.beside]} />
-      ) : (
-        <GlyphButton {...add} icon="add" isRound />
-      )}
+        {isEmpty ? (
+          <ActionButton {...add} isLarge icon="add" emphasis="tinted" style={GROW} />
+        ) : (
+          <GlyphButton {...add} icon="add" isRound />
+        )}
+      </View>
     </BottomBar>
   );
 }
 
 const styles = StyleSheet.create({
-  beside: { minHeight: 56, flexShrink: 1 },
+  line: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  beside: { flexShrink: 1 },
 });

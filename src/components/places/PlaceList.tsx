@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useSetting, useStrings } from '@/hooks/usePreferences';
 import { holdOrder, releaseOrder, useListOrderStore } from '@/stores/listOrder';
+import { usePositionStore } from '@/stores/position';
 import { space } from '@/theme/metrics';
 
 import { NorthUpNote } from '../position/NorthUpNote';
@@ -38,6 +39,7 @@ const NOT_ANCHORED = { disabled: true };
 export function PlaceList({ above }: { above?: ReactNode }): ReactElement {
   const { orders } = useStrings();
   const order = useSetting('mainSort');
+  const hasPosition = usePositionStore((state) => state.from !== null);
   const count = useListOrderStore((state) => state.places.length);
   const slots = useMemo(() => Array.from({ length: count }, (_, index) => index), [count]);
   useFocusEffect(releaseOnBlur);
@@ -47,7 +49,7 @@ export function PlaceList({ above }: { above?: ReactNode }): ReactElement {
       {above}
       {count > 0 && (
         <View style={styles.caption}>
-          <SectionLabel>{orders[order]}</SectionLabel>
+          <SectionLabel>{orders[order === 'nearest' && !hasPosition ? 'alpha' : order]}</SectionLabel>
           <NorthUpNote />
         </View>
       )}

@@ -120,7 +120,7 @@ const styles = StyleSheet.create({
   stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
   tile: { width: 36, height: 36, alignItems: 'center', justifyContent: 'center', borderRadius: corner.md },
   words: { flex: 1, gap: 2 },
-  times: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
+  times: { flexDirection: 'row', alignItems: 'baseline', flexWrap: 'wrap', columnGap: space.xs },
   figures: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.xs },
   direction: { alignItems: 'center' },
 });

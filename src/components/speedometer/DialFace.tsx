@@ -1,12 +1,12 @@
 /** The dial's arc, scale and marks, drawn in a 100 by 100 box. */
 import { type ReactElement, useEffect } from 'react';
-import { Platform } from 'react-native';
 import Animated, { Easing, useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Line, Path, Text } from 'react-native-svg';
 
 import { usePalette, useSetting } from '@/hooks/usePreferences';
 import { useIsOverLimit, useSpeedText } from '@/hooks/useSpeedText';
 import { useSettingsStore } from '@/stores/settings';
+import { SVG_FONT } from '@/theme/font';
 import { RADIANS } from '@/utils/geo/sphere';
 import { DIAL_STEPS, dialTop } from '@/utils/speed/dialScale';
 import { shownLimit } from '@/utils/speed/warning';
@@ -17,7 +17,6 @@ const THICKNESS = 4.4;
 const ARC_LENGTH = RADIUS * SWEEP_DEG * RADIANS;
 /** The digits change at once; only the arc eases, and it is done well before the next fix. */
 const EASE = { duration: 400, easing: Easing.out(Easing.cubic) };
-const FONT = Platform.select({ web: 'system-ui, sans-serif' });
 
 /** `share` runs from 0 at the start of the scale to 1 at its top. */
 function spot(share: number, radius: number): { x: number; y: number } {
@@ -82,7 +81,7 @@ export function DialFace({ size }: { size: number }): ReactElement {
             x={x}
             y={y + 1.5}
             fontSize={4.2}
-            fontFamily={FONT}
+            fontFamily={SVG_FONT}
             textAnchor="middle"
             fill={palette.second}
           >

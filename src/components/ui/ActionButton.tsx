@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { usePalette } from '@/hooks/usePreferences';
-import { corner, space } from '@/theme/metrics';
+import { BAR_TEXT_GROWTH, corner, space } from '@/theme/metrics';
 import type { Palette, Tone } from '@/theme/palette';
 
 import { Glyph, type GlyphName } from './Glyph';
@@ -23,6 +23,7 @@ interface ActionButtonProps extends TouchProps {
   label: string;
   icon?: GlyphName;
   emphasis?: Emphasis;
+  /** The form for the list's bar. */
   isLarge?: boolean;
 }
 
@@ -43,7 +44,14 @@ export function ActionButton({
       {...rest}
     >
       {icon && <Glyph name={icon} tone={tone} size={isLarge ? 22 : 18} />}
-      <Label size={isLarge ? 'lg' : 'sm'} tone={tone} weight="600" isCentred style={styles.label}>
+      <Label
+        size={isLarge && emphasis === 'filled' ? 'lg' : 'sm'}
+        tone={tone}
+        weight="600"
+        isCentred
+        maxFontSizeMultiplier={isLarge ? BAR_TEXT_GROWTH : undefined}
+        style={styles.label}
+      >
         {label}
       </Label>
     </Touch>

@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { useLook, usePalette } from '@/hooks/usePreferences';
 import { corner, space, TOUCH, typeScale } from '@/theme/metrics';
-import { BROWSER_TEXT_SCALE } from '@/theme/textScale';
+import { BROWSER_TEXT_SCALE } from '@/theme/font';
 
 import { Label } from './Label';
 

@@ -5,7 +5,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 import { usePalette } from '@/hooks/usePreferences';
 import { typeScale, type TypeSize } from '@/theme/metrics';
 import type { Tone } from '@/theme/palette';
-import { BROWSER_TEXT_SCALE } from '@/theme/textScale';
+import { BROWSER_TEXT_SCALE } from '@/theme/font';
 
 interface LabelProps extends TextProps {
   size?: TypeSize;
@@ -22,14 +22,15 @@ export function Label({
   tone = 'ink',
   weight = '400',
   isCentred,
+  maxFontSizeMultiplier = MAX_GROWTH[size],
   style,
   ...rest
 }: LabelProps): ReactElement {
   const color = usePalette()[tone];
-  const fontSize = typeScale[size] * Math.min(BROWSER_TEXT_SCALE, MAX_GROWTH[size] ?? Infinity);
+  const fontSize = typeScale[size] * Math.min(BROWSER_TEXT_SCALE, maxFontSizeMultiplier ?? Infinity);
   return (
     <Text
-      maxFontSizeMultiplier={MAX_GROWTH[size]}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[styles.text, { color, fontSize, fontWeight: weight }, isCentred && styles.centred, style]}
       {...rest}
     />

@@ -39,6 +39,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.sm,
   },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 200, flexDirection: 'row', gap: space.sm },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 200,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+  },
   text: { flex: 1 },
 });

@@ -1,15 +1,15 @@
 /** The bordered box of rows and figures, and the ways to group things. */
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { usePalette } from '@/hooks/usePreferences';
 import { corner, space } from '@/theme/metrics';
 
 import { SectionLabel } from './Label';
 
-export function usePanelStyle(): ViewStyle {
+export function usePanelStyle(): StyleProp<ViewStyle> {
   const { card, rule } = usePalette();
-  return { backgroundColor: card, borderColor: rule, borderWidth: 1, borderRadius: corner.md, padding: 12 };
+  return [styles.panel, { backgroundColor: card, borderColor: rule }];
 }
 
 export function Panel({ style, ...rest }: ViewProps): ReactElement {
@@ -34,6 +34,7 @@ export function Cluster({ style, ...rest }: ViewProps): ReactElement {
 export const GROW: ViewStyle = { flexGrow: 1, flexShrink: 1 };
 
 const styles = StyleSheet.create({
+  panel: { borderWidth: 1, borderRadius: corner.md, padding: 12 },
   section: { gap: space.sm },
   cluster: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
 });
