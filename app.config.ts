@@ -39,6 +39,7 @@ const config: ExpoConfig = {
     './plugins/withoutPush.ts',
     './plugins/withoutDataTransfer.ts',
     './plugins/withGeoQuery.ts',
+    './plugins/withPrivateWidgetImages.ts',
     ['expo-router', { sitemap: false }],
     ['expo-localization', { supportedLocales: ['en', 'ja'] }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: INDIGO }],
