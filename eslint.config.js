@@ -30,6 +30,8 @@ module.exports = defineConfig([
   expo,
   { ignores: ['dist', '.expo', 'android', 'ios', 'expo-env.d.ts'] },
   { files: ['*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  // The phone tests load modules afresh after each restart of the app.
+  { files: ['tests/phone/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { settings: { 'import/resolver': { typescript: true } } },
   {
     files: ['**/*.ts', '**/*.tsx'],

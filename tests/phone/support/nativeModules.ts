@@ -1,0 +1,59 @@
+/** Fakes the device behind React Native's own modules and the two widget libraries. Runs after each module reset. */
+import { device } from './device';
+
+function handOver(what) {
+  if (device.widgetFails) throw new Error('widget failed');
+  device.widget = what;
+}
+
+export function fakeNativeModules() {
+  const {
+    AppState,
+    Dimensions,
+    Linking,
+    NativeModules,
+    Platform,
+    TurboModuleRegistry,
+    Vibration,
+  } = require('react-native');
+  const size = { width: 390, height: 844, scale: 3, fontScale: 1 };
+  Dimensions.set({ window: size, screen: size });
+
+  AppState.addEventListener = (event, listener) => {
+    if (event === 'change') device.appStateListeners.add(listener);
+    return { remove: () => device.appStateListeners.delete(listener) };
+  };
+  Vibration.vibrate = () => void (device.vibrations += 1);
+  Linking.canOpenURL = async () => device.hasNavigationApp;
+  Linking.openURL = Linking.sendIntent = async (url) => void device.opened.push(url);
+  Linking.openSettings = async () => void device.opened.push('app settings');
+
+  if (Platform.OS === 'android') {
+    NativeModules.AndroidWidget = device.hasWidgetModule && {
+      getWidgetInfo: async (widgetName) => (
+        handOver(device.widget),
+        [{ widgetName, widgetId: 1, width: 320, height: 160 }]
+      ),
+      drawWidgetById: (config, name) => handOver({ name, ...config }),
+    };
+    const { get } = TurboModuleRegistry;
+    TurboModuleRegistry.get = (name) =>
+      name === 'AndroidWidget' ? NativeModules.AndroidWidget || null : get(name);
+    return;
+  }
+
+  class Widget {
+    constructor(name, layout) {
+      Object.assign(this, { name, layout });
+    }
+    updateTimeline([{ props }]) {
+      handOver({ ...this, props });
+    }
+  }
+  const core = require('expo-modules-core');
+  for (const loader of ['requireOptionalNativeModule', 'requireNativeModule']) {
+    const load = core[loader];
+    core[loader] = (name) =>
+      name === 'ExpoWidgets' ? (device.hasWidgetModule ? { Widget } : null) : load(name);
+  }
+}
