@@ -41,6 +41,7 @@ export async function browserApp(page: Page) {
       await page.goto(path);
       await page
         .getByLabel(/^(Back|Map|戻る|地図)$/)
+        .filter({ visible: true })
         .first()
         .waitFor();
     },
