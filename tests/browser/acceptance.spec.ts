@@ -73,3 +73,20 @@ test('check 12: a deleted place leaves the list and the map', async ({ page }) =
   await app.press('Map');
   await expect(app.id('map-pin')).toHaveAccessibleName('Kept');
 });
+
+test('check 9: C dragged above A stays there after a restart', async ({ page }) => {
+  const app = await browserApp(page);
+  const places = ['A', 'B', 'C'].map((name, manualOrder) => place(name, EIFFEL, { manualOrder }));
+  await app.open('/settings/display', { places, settings: { mainSort: 'manual' } });
+  await page.waitForTimeout(1000);
+  const top = await page.getByLabel('Move A', { exact: true }).boundingBox();
+  await page.getByLabel('Move C', { exact: true }).hover();
+  await page.mouse.down();
+  await page.waitForTimeout(400);
+  await page.mouse.move(top.x + 24, top.y + 10, { steps: 25 });
+  await page.waitForTimeout(400);
+  await page.mouse.up();
+  await expect.poll(async () => (await app.places()).find(({ id }) => id === 'c').manualOrder).toBe(0);
+  await page.goto('/');
+  await expect(app.id('place-name')).toHaveText(['C', 'A', 'B']);
+});
