@@ -4,7 +4,7 @@ import { Easing, makeMutable, type SharedValue, withTiming } from 'react-native-
 import { shortestTurn } from '@/utils/geo/angles';
 
 const TURN = { duration: 300, easing: Easing.out(Easing.quad) };
-/** Too small to see on an arrow, so not worth waking the animation for. */
+/** Too small to see on an arrow, so not worth drawing. */
 const MIN_TURN_DEG = 0.5;
 
 export interface TurningAngle {
@@ -13,7 +13,8 @@ export interface TurningAngle {
   turnTo: (degrees: number) => void;
 }
 
-export function createTurningAngle(initial: number): TurningAngle {
+/** A turn smaller than `easeFromDeg` is made in one frame. */
+export function createTurningAngle(initial: number, easeFromDeg: number = 0): TurningAngle {
   const degrees = makeMutable(initial);
   let target = initial;
   return {
@@ -22,7 +23,7 @@ export function createTurningAngle(initial: number): TurningAngle {
       const turn = shortestTurn(target, next);
       if (Math.abs(turn) < MIN_TURN_DEG) return;
       target += turn;
-      degrees.set(withTiming(target, TURN));
+      degrees.set(Math.abs(turn) < easeFromDeg ? target : withTiming(target, TURN));
     },
   };
 }

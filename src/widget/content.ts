@@ -36,10 +36,7 @@ export function widgetContent(
 ): WidgetContent {
   const strings = stringsFor(settings.language, locale.languages);
   const chosen = places.filter(({ showOnWidget }) => showOnWidget);
-  const first = sortPlaces(chosen, settings.widgetSort, 'widgetManualOrder', snapshot).slice(
-    0,
-    settings.widgetMax,
-  );
+  const first = sortPlaces(chosen, settings.widgetSort, 'widgetManualOrder', snapshot, settings.widgetMax);
   return {
     title: strings.list.title,
     asOf: snapshot

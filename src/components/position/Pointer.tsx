@@ -19,6 +19,9 @@ interface PointerProps {
   children: ReactNode;
 }
 
+/** A near place drifts a few degrees on each fix. Easing that would draw 18 frames to move a tip by two pixels. */
+const EASE_FROM_DEG = 10;
+
 function bearingTo(target: Point | undefined, { from }: PositionState): number {
   return target && from ? bearingDeg(from, target) : 0;
 }
@@ -26,7 +29,7 @@ function bearingTo(target: Point | undefined, { from }: PositionState): number {
 export function Pointer({ target, style, testID, children }: PointerProps): ReactElement {
   // A new target gets a new angle, so that a recycled row does not swing round from the last place.
   const { degrees, turnTo } = useMemo(
-    () => createTurningAngle(bearingTo(target, usePositionStore.getState())),
+    () => createTurningAngle(bearingTo(target, usePositionStore.getState()), EASE_FROM_DEG),
     [target],
   );
   useEffect(() => {

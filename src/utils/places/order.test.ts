@@ -2,6 +2,7 @@ import { array, assert, integer, property, tuple } from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { LOUVRE, offset, place, scatter } from '../../../tests/support/samples';
+import { ORDERS } from '../../types/settings';
 import { distanceM } from '../geo/sphere';
 import { keepNearestFirst, sortPlaces } from './order';
 
@@ -32,6 +33,16 @@ test('nearest agrees with a plain sort of 2,000 places across the globe', () => 
   const places = scatter(2000, 7, 4_000_000);
   const plain = [...places].sort((a, b) => distanceM(LOUVRE, a) - distanceM(LOUVRE, b));
   expect(sortPlaces(places, 'nearest', 'manualOrder', LOUVRE)).toEqual(plain);
+});
+
+test.each(ORDERS)('the first four by %s are those of the whole order', (order) => {
+  assert(
+    property(integer({ min: 0, max: 30 }), integer({ min: 1, max: 1e6 }), (count, seed) => {
+      const places = scatter(count, seed).map((each, i) => ({ ...each, visitCount: (seed * i) % 3 }));
+      const whole = sortPlaces(places, order, 'manualOrder', LOUVRE);
+      expect(sortPlaces(places, order, 'manualOrder', LOUVRE, 4)).toEqual(whole.slice(0, 4));
+    }),
+  );
 });
 
 test('3 m of jitter swaps nothing, and a real pass does', () => {

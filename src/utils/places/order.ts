@@ -38,15 +38,28 @@ function nearestFirst(places: readonly Place[], from: Point): Place[] {
   return sorted;
 }
 
+/** The first few, for about one comparison a place. Comparing names is slow on Android. */
+function leading(places: readonly Place[], compare: Comparison, count: number): Place[] {
+  let best: Place[] = [];
+  for (const place of places) {
+    if (best.length === count && compare(place, best[count - 1]) > 0) continue;
+    best = [...best, place].sort(compare).slice(0, count);
+  }
+  return best;
+}
+
+/** All the places in order, or only the first `count` of them. */
 export function sortPlaces(
   places: readonly Place[],
   order: Order,
   rank: RankField,
   from: Point | null,
+  count?: number,
 ): Place[] {
-  if (order === 'nearest' && from) return nearestFirst(places, from);
-  if (order === 'manual') return [...places].sort((a, b) => a[rank] - b[rank] || byName(a, b));
-  return [...places].sort(order === 'visits' ? byVisits : byName);
+  if (order === 'nearest' && from) return nearestFirst(places, from).slice(0, count);
+  const byRank: Comparison = (a, b) => a[rank] - b[rank] || byName(a, b);
+  const compare = { manual: byRank, visits: byVisits, alpha: byName, nearest: byName }[order];
+  return count ? leading(places, compare, count) : [...places].sort(compare);
 }
 
 /**
