@@ -38,7 +38,7 @@ const config: ExpoConfig = {
     // Mods run in reverse order, so this one has the last word.
     './plugins/withoutPush.ts',
     './plugins/withoutDataTransfer.ts',
-    './plugins/withGeoQuery.ts',
+    './plugins/withQueries.ts',
     './plugins/withPrivateWidgetImages.ts',
     ['expo-router', { sitemap: false }],
     ['expo-localization', { supportedLocales: ['en', 'ja'] }],
