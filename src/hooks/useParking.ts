@@ -27,7 +27,7 @@ export function useParking(): Parking {
 
   async function park(): Promise<void> {
     const taken = await take();
-    if (!taken) return;
+    if (!taken || hasJustParked()) return;
     const doubts = [taken.ageWarning, taken.accuracyWarning].filter(Boolean).join('\n');
     const isReplacing = findCar(usePlacesStore.getState().value) !== undefined;
     const question = {

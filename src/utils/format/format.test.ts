@@ -54,7 +54,7 @@ test.each([
 
 test('an age is in its largest whole unit', () => {
   const ages = [-5, 45, 659, 7300, 47 * 3600, 49 * 3600].map((seconds) => formatAge(seconds * 1000, en.time));
-  expect(ages).toEqual(['0 s', '45 s', '10 min', '2 h', '47 h', '2 days']);
+  expect(ages).toEqual(['--', '45 s', '10 min', '2 h', '47 h', '2 days']);
 });
 
 test('a clock time has its day when that is not today', () => {

@@ -1,6 +1,8 @@
 /** Durations, ages and clock times as text. Built from plain numbers, since rows ask on every fix. */
 import type { TimeWords } from '@/types/words';
 
+import { UNKNOWN } from './speed';
+
 const DAY_MS = 86_400_000;
 
 export function formatDuration(seconds: number, words: TimeWords): string {
@@ -9,9 +11,10 @@ export function formatDuration(seconds: number, words: TimeWords): string {
   return minutes < 60 ? words.minutes(minutes) : words.hoursMinutes(Math.floor(minutes / 60), minutes % 60);
 }
 
-/** Time gone by, in its largest whole unit. */
+/** Time gone by, in its largest whole unit. Under zero the clock was set back, so the age is unknown. */
 export function formatAge(ms: number, words: TimeWords): string {
-  const seconds = Math.max(0, Math.floor(ms / 1000));
+  if (ms < 0) return UNKNOWN;
+  const seconds = Math.floor(ms / 1000);
   if (seconds < 60) return words.seconds(seconds);
   if (seconds < 3600) return words.minutes(Math.floor(seconds / 60));
   return ms < 2 * DAY_MS ? words.hours(Math.floor(seconds / 3600)) : words.days(Math.floor(ms / DAY_MS));
