@@ -24,6 +24,7 @@ export function newDevice() {
     clipboard: '',
     hasNavigationApp: true,
     opened: [] as string[],
+    hasRouting: false,
     hasMapsKey: true,
     mapRenders: 0,
     hasWidgetModule: true,

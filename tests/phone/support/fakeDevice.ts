@@ -86,6 +86,11 @@ jest.mock('react-native-maps', () => {
   };
 });
 
+// No routing vendor ships, so its stand-in is the only way to a road estimate.
+jest.mock('@/services/routing', () =>
+  jest.requireActual(mockDevice.hasRouting ? '@/services/routing.demo' : '@/services/routing'),
+);
+
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
 // expo-router's test library swaps in a Reanimated that does nothing; arrows need the real one.

@@ -8,6 +8,8 @@ import { fakeNativeModules } from './nativeModules';
 export { device };
 export const isIos = require('react-native').Platform.OS === 'ios';
 
+export const NOW = new Date(2027, 0, 6, 14, 5, 1).getTime();
+
 let stop = () => {};
 
 afterEach(() => {
@@ -18,7 +20,7 @@ afterEach(() => {
 /** A fresh install with this saved data and this state of the phone. */
 export function install(saved: Saved = {}, phone: Partial<typeof device> = {}) {
   Object.assign(device, newDevice(), { storage: createFakeStorage(storageOf(saved)) }, phone);
-  jest.useFakeTimers();
+  jest.useFakeTimers({ now: NOW });
 }
 
 export function resetApp() {
@@ -33,7 +35,10 @@ export function resetApp() {
 
 export async function launch(initialUrl = '/') {
   resetApp();
+  const now = Date.now();
   const { act, fireEvent, renderRouter, within } = require('expo-router/testing-library');
+  // Loading the testing library resets the clock.
+  jest.setSystemTime(now);
   const { Profiler, createElement } = require('react');
   let commits = 0;
   const wrapper = ({ children }) =>
@@ -71,6 +76,8 @@ export async function launch(initialUrl = '/') {
     commits: () => commits,
     text: (id: string) => textOf(view.getByTestId(id)),
     texts: (id: string) => view.queryAllByTestId(id).map(textOf),
+    has: (text: string | RegExp) => view.queryAllByText(text).length > 0,
+    visit: (path: string) => perform(() => require('expo-router').router.navigate(path)),
     tap: (id: string) => perform(() => fireEvent.press(view.getAllByTestId(id)[0])),
     press: (name: string | RegExp, role = 'button') =>
       perform(() => fireEvent.press(view.getByRole(role, { name }))),
