@@ -7,7 +7,7 @@ import { Mutex } from 'async-mutex';
 import type { Unsubscribe } from '@/types/position';
 import type { Codec, StorageFault } from '@/types/storage';
 
-import { onOutsideWrite } from './outsideWrites';
+import { onOutsideWrite, takeTurn } from './otherTabs';
 import { type Entry, openShelf } from './shelf';
 
 const SLOW_AFTER_MS = 2000;
@@ -92,13 +92,15 @@ export function openLedger<Value, Change>(
     report();
   }
 
-  async function fold(): Promise<void> {
+  /** Resolves to whether it set out to write. */
+  async function fold(): Promise<boolean> {
     const slowTimer = setTimeout(() => {
       // Once the value is on screen, a slow fold hides nothing: every change is safe under its own key.
       if (!isLoaded) foldFault ??= 'slow';
       report();
     }, SLOW_AFTER_MS);
     let stage: StorageFault | null = 'unreadable';
+    let hasNews = false;
     try {
       const written = new Set(waiting.filter((entry) => !unwritten.includes(entry)));
       const entries = await shelf.readChanges();
@@ -111,7 +113,7 @@ export function openLedger<Value, Change>(
       const found = await shelf.read();
       if (found === 'newer') {
         stage = found;
-        return;
+        return false;
       }
       if (found.value !== stored) shown = replay(codec, found.value, waiting);
       stored = found.value;
@@ -119,7 +121,8 @@ export function openLedger<Value, Change>(
       report(found.whole ? {} : { wasDamaged: true });
 
       stage = 'unwritten';
-      if (entries.length > 0 || !found.whole) {
+      hasNews = entries.length > 0 || !found.whole;
+      if (hasNews) {
         const folded = entries.length === waiting.length ? shown : replay(codec, stored, entries);
         await shelf.write(folded, found);
         stored = folded;
@@ -136,6 +139,7 @@ export function openLedger<Value, Change>(
       foldFault = stage;
       report();
     }
+    return hasNews;
   }
 
   async function retry(): Promise<void> {
@@ -143,10 +147,12 @@ export function openLedger<Value, Change>(
     // A fold that has not begun will see everything written so far, so one in the queue is enough.
     if (isFoldQueued) return;
     isFoldQueued = true;
-    await folding.runExclusive(() => {
-      isFoldQueued = false;
-      return fold();
-    });
+    await folding.runExclusive(() =>
+      takeTurn(key, () => {
+        isFoldQueued = false;
+        return fold();
+      }),
+    );
   }
 
   return {
