@@ -13,12 +13,15 @@ import { useSettingsStore } from './settings';
 
 /** After a longer move the old order is no help, and sorting afresh is quicker. */
 const JUMP_M = 1000;
+/** A tap is delivered after the finger lifts, and must find the same place in its row. */
+const LINGER_MS = 300;
 
 export const useListOrderStore = create<{ places: readonly Place[] }>(() => ({ places: [] }));
 
-export type Grip = 'touch' | 'press' | 'drag';
+type Grip = 'touch' | 'press' | 'drag';
 
-const grips = new Set<Grip>();
+/** Each hold on the order, with the timer that ends it once the finger has lifted. */
+const grips = new Map<Grip, ReturnType<typeof setTimeout> | undefined>();
 let basis: { saved: Place[]; order: Order; from: Point | null } | null = null;
 
 export function updateListOrder(): void {
@@ -44,12 +47,18 @@ export function updateListOrder(): void {
 
 /** Nothing moves under a finger. */
 export function holdOrder(grip: Grip): void {
-  grips.add(grip);
+  clearTimeout(grips.get(grip));
+  grips.set(grip, undefined);
 }
 
 /** With no grip named, lets go of all. */
-export function releaseOrder(grip?: Grip): void {
-  if (grip) grips.delete(grip);
-  else grips.clear();
-  updateListOrder();
+export function releaseOrder(only?: Grip): void {
+  for (const [grip, timer] of grips) {
+    if (timer !== undefined || (only && grip !== only)) continue;
+    const letGo = (): void => {
+      grips.delete(grip);
+      updateListOrder();
+    };
+    grips.set(grip, setTimeout(letGo, LINGER_MS));
+  }
 }

@@ -14,6 +14,8 @@ test('jitter swaps nothing; a real pass does, once the finger has lifted', async
   await app.fix(offset(LOUVRE, 0, 100));
   expect(app.texts('place-distance')).toEqual(['0.6 km', '0.4 km']);
   await touch('touchEnd');
+  expect(app.texts('place-name')).toEqual(['West', 'East']);
+  await app.wait(300);
   expect(app.texts('place-name')).toEqual(['East', 'West']);
 });
 
