@@ -21,15 +21,20 @@ export function overflowing(page: Page): Promise<string[]> {
     const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
     while (texts.nextNode()) {
       const holder = texts.currentNode.parentElement;
-      // A name that ends in an ellipsis is cut on purpose.
-      if (!holder.checkVisibility() || getComputedStyle(holder).textOverflow === 'ellipsis') continue;
-      const range = new Range();
-      range.selectNode(texts.currentNode);
-      const text = range.getBoundingClientRect();
-      for (let box = holder; box; box = box.parentElement) {
-        if (box !== document.body && getComputedStyle(box).overflowX === 'visible') continue;
-        const { left, right } = box.getBoundingClientRect();
-        if (text.left < left - 1 || text.right > right + 1) found.push(holder.textContent);
+      // A name that ends in an ellipsis is cut on purpose, and a field scrolls its own text.
+      const isCut = getComputedStyle(holder).textOverflow === 'ellipsis' || holder.matches('textarea');
+      if (isCut || !holder.checkVisibility()) continue;
+      // Word by word, since the space at the end of a line hangs outside it.
+      for (const { 0: word, index } of texts.currentNode.textContent.matchAll(/\S+/g)) {
+        const range = new Range();
+        range.setStart(texts.currentNode, index);
+        range.setEnd(texts.currentNode, index + word.length);
+        const text = range.getBoundingClientRect();
+        for (let box = holder; box; box = box.parentElement) {
+          if (box !== document.body && getComputedStyle(box).overflowX === 'visible') continue;
+          const { left, right } = box.getBoundingClientRect();
+          if (text.left < left - 1 || text.right > right + 1) found.push(word);
+        }
       }
     }
     return [...new Set(found)];

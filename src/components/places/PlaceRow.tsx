@@ -1,6 +1,6 @@
 /** One place with its distance, direction and travel time, in the list and under the speedometer. */
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { usePalette, useStrings } from '@/hooks/usePreferences';
 import { useRoom } from '@/hooks/useRoom';
@@ -56,12 +56,14 @@ export function PlaceRow({ place, style, ...touch }: PlaceRowProps): ReactElemen
         isOld && list.oldPosition,
       ]
     : [list.noDistance];
+  const sentence = [place.name, ...spoken, parked].filter(Boolean).join(', ');
   const isStacked = column < ONE_LINE_FROM;
 
   return (
     <Touch
       testID="place-row"
-      aria-label={[place.name, ...spoken, parked].filter(Boolean).join(', ')}
+      // Voice control in a browser needs the name to be the visible text.
+      aria-label={Platform.OS === 'web' ? undefined : sentence}
       style={[panel, styles.row, isStacked && styles.stacked, style]}
       {...touch}
     >

@@ -18,7 +18,12 @@ export function MirrorView({ onClose }: { onClose: () => void }): ReactElement {
   return (
     <Overlay title={speed.mirror} onClose={onClose}>
       <StatusBar hidden />
-      <Pressable role="button" aria-label={speed.leaveMirror} onPress={onClose} style={styles.page}>
+      <Pressable
+        role="button"
+        aria-label={`${text}, ${speed.leaveMirror}`}
+        onPress={onClose}
+        style={styles.page}
+      >
         <View testID="mirror" style={[styles.flipped, isOver && styles.over]}>
           <Digits
             testID="mirror-value"

@@ -46,7 +46,8 @@ export function SectionLabel({ children }: { children: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  text: { fontVariant: ['tabular-nums'] },
+  // Without a minimum width of 0, a browser lets one long word widen its row.
+  text: { fontVariant: ['tabular-nums'], minWidth: 0 },
   centred: { textAlign: 'center' },
   section: { textTransform: 'uppercase', letterSpacing: 0.5 },
 });

@@ -1,0 +1,140 @@
+import { AWKWARD_NAME, EIFFEL, LOUVRE, offset, place, scatter } from '../support/samples';
+import { expect, test } from './support';
+
+test('a name with markup stays that text on every screen', async ({ app, page }) => {
+  const shown = page.getByText(AWKWARD_NAME, { exact: true }).filter({ visible: true });
+  await app.open('/place/new?lat=48.8584&lon=2.2945');
+  await app.id('input-name').fill(AWKWARD_NAME);
+  await app.id('save-place').click();
+  await expect(app.id('place-name')).toHaveText(AWKWARD_NAME);
+
+  const [{ id }] = await app.places();
+  for (const path of [`/place/${id}`, '/settings/display']) {
+    await page.goto(path);
+    await expect(shown).toHaveCount(1);
+  }
+  await page.goto('/map');
+  await app.id('map-pin').click();
+  await shown.click();
+  await app.press('Compass');
+  await expect(app.id('place-name')).toHaveText(AWKWARD_NAME);
+  await app.press('Back');
+  await app.id('edit-place').click();
+  await expect(app.id('input-name')).toHaveValue(AWKWARD_NAME);
+  await app.id('delete-place').click();
+  await expect(page.getByText(`Delete “${AWKWARD_NAME}”?`)).toBeVisible();
+  await expect(page.locator('b')).toHaveCount(0);
+});
+
+test('a long press on the plot starts Add place at that spot', async ({ app, page }) => {
+  const places = [place('West', { lat: -17, lon: 179 }), place('East', { lat: -17, lon: -179 })];
+  await app.open('/map', { places });
+  const [west, east] = await Promise.all(
+    ['West', 'East'].map((name) => page.getByRole('button', { name }).boundingBox()),
+  );
+  const quarterWay = west.x + west.width / 2 + (east.x - west.x) / 4;
+  await page.mouse.click(quarterWay, west.y + west.height / 2, { delay: 900 });
+  expect(Number(await app.id('input-lat').inputValue())).toBeCloseTo(-17, 1);
+  expect(Number(await app.id('input-lon').inputValue())).toBeCloseTo(179.5, 1);
+});
+
+test('check 5: the web says where address search works, and saves the current position offline', async ({
+  app,
+  page,
+}) => {
+  await app.open('/place/new');
+  await app.fix(LOUVRE);
+  await page.evaluate(() => document.fonts.ready);
+  await page.context().setOffline(true);
+  await app.id('tab-address').click();
+  await app.id('input-address').fill('10 Main Street');
+  await app.id('search-address').click();
+  await expect(page.getByText(/Address search works in the phone app/)).toBeVisible();
+  await app.id('tab-current').click();
+  await app.id('take-position').click();
+  await app.id('input-name').fill('Here');
+  await app.id('save-place').click();
+  await expect.poll(app.places).toMatchObject([{ ...LOUVRE, source: 'current' }]);
+});
+
+test('Copy puts the coordinates on the clipboard', async ({ app, page }) => {
+  await app.open('/place/tower', { places: [place('Tower')] });
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await app.press('Copy');
+  await expect(page.getByText('Copied')).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('48.858400, 2.294500');
+});
+
+test('help can be read offline', async ({ app, page }) => {
+  await app.open('/settings');
+  await page.evaluate(() => document.fonts.ready);
+  await page.context().setOffline(true);
+  await app.press('Help & Contact');
+  await expect(page.frameLocator('iframe').getByText('Finding your car')).toBeVisible();
+});
+
+test('the arrow follows the compass, and a row stays put under the pointer', async ({ app, page }) => {
+  await app.open('/', { places: [place('A', offset(LOUVRE, 0, 500)), place('B', offset(LOUVRE, 0, -600))] });
+  await app.fix(LOUVRE);
+  await app.face(90);
+  await expect(app.id('place-arrow').first()).toHaveAttribute('style', /rotate\(-?0(\.0\d*)?deg\)/);
+  await app.id('place-row').first().hover();
+  await page.mouse.down();
+  await page.waitForTimeout(100);
+  await app.fix(offset(LOUVRE, 0, -300));
+  await expect(app.id('place-distance')).toHaveText(['0.8 km', '0.3 km']);
+  await page.mouse.up();
+  await expect(page).toHaveURL('/place/a');
+});
+
+test('two tabs keep each other’s places', async ({ app, page }) => {
+  await app.open('/place/new?lat=1&lon=1', { places: [place('Old')] });
+  const other = await page.context().newPage();
+  await other.goto('/place/new?lat=2&lon=2');
+  const tabs = [page, other];
+  for (const [index, tab] of tabs.entries()) await tab.getByTestId('input-name').fill(`Tab ${index}`);
+  await Promise.all(tabs.map((tab) => tab.getByTestId('save-place').click()));
+  for (const tab of tabs) await expect(tab.getByTestId('place-name')).toHaveText(['Old', 'Tab 0', 'Tab 1']);
+  await expect.poll(async () => (await app.places()).length).toBe(3);
+});
+
+for (const [path, text] of [
+  ['/place/%E0%A4%A', 'This place is not saved here'],
+  ['/place/__proto__/edit', 'This place is not saved here'],
+  ['/place/new?lat=%3Cb%3E&lon=1e999', 'This is not a coordinate'],
+  ['/place/new?lat=1&lat=2&lon=%', 'Latitude'],
+  ['/settings/display/extra', 'Page not found'],
+]) {
+  test(`the malformed link ${path} gets a message and a way back`, async ({ app, page }) => {
+    await app.open('/', { places: [place('Tower')] });
+    // Through the history, since a static server refuses some of these before the app sees them.
+    await page.addInitScript((link) => history.replaceState(null, '', link), path);
+    await page.reload();
+    await expect(page.getByText(text).first()).toBeVisible();
+    await app.press('Back');
+    await expect(app.id('place-name')).toHaveText('Tower');
+  });
+}
+
+test('with 2,000 full places no screen draws more than a screenful, and the last row is reached', async ({
+  app,
+  page,
+}) => {
+  const places = scatter(1999).map((each) => ({ ...each, note: 'n'.repeat(200) }));
+  places.push(place('Zulu', { ...EIFFEL, lat: 60 }, { manualOrder: 2000 }));
+  await app.open('/', { places, settings: { mainSort: 'manual' } });
+  await app.id('place-row').first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 1e6);
+    await expect(page.getByText('Zulu')).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  for (const [path, id] of [
+    ['/', 'place-row'],
+    ['/map', 'map-pin'],
+    ['/settings/display', 'checklist-row'],
+  ]) {
+    await page.goto(path);
+    await app.id(id).first().waitFor();
+    expect(await app.id(id).count()).toBeLessThan(100);
+  }
+});
