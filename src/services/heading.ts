@@ -1,7 +1,7 @@
 /** The compass on a phone, corrected for how the screen is turned. A missing sensor is only silence. */
 import * as Location from 'expo-location';
 import { getOrientationAsync, Orientation } from 'expo-screen-orientation';
-import { Platform } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 
 import type { Heading, Unsubscribe } from '@/types/position';
 import { wrapDegrees } from '@/utils/geo/angles';
@@ -18,8 +18,16 @@ const SCREEN_TURN: Record<Orientation, number> = {
 /** Android's orientation event follows the window's size, so it misses a flip between the two landscapes. */
 const ORIENTATION_POLL_MS = 500;
 
+async function readScreenTurn(): Promise<number> {
+  const turn = SCREEN_TURN[await getOrientationAsync()];
+  const { width, height } = Dimensions.get('screen');
+  // On Android the library goes by the window's shape, and in split screen is a quarter turn ahead.
+  const isSplit = Platform.OS === 'android' && (turn % 180 === 90) !== width > height;
+  return isSplit ? turn - 90 : turn;
+}
+
 export async function watchHeading(onHeading: (heading: Heading) => void): Promise<Unsubscribe> {
-  let orientation = await getOrientationAsync();
+  let screenTurn = await readScreenTurn();
   let latest: Location.LocationHeadingObject | null = null;
 
   function emit(): void {
@@ -27,7 +35,7 @@ export async function watchHeading(onHeading: (heading: Heading) => void): Promi
     const { trueHeading, magHeading, accuracy } = latest;
     // Android adds the declination without wrapping, so there only -1 itself means unknown.
     const isMagnetic = Platform.OS === 'android' ? trueHeading === -1 : trueHeading < 0;
-    const degrees = wrapDegrees((isMagnetic ? magHeading : trueHeading) + SCREEN_TURN[orientation]);
+    const degrees = wrapDegrees((isMagnetic ? magHeading : trueHeading) + screenTurn);
     if (Number.isFinite(degrees)) onHeading({ degrees, isMagnetic, needsCalibration: accuracy <= 1 });
   }
 
@@ -36,9 +44,9 @@ export async function watchHeading(onHeading: (heading: Heading) => void): Promi
     emit();
   });
   const poll = setInterval(async () => {
-    const current = await getOrientationAsync().catch(() => orientation);
-    if (current === orientation) return;
-    orientation = current;
+    const current = await readScreenTurn().catch(() => screenTurn);
+    if (current === screenTurn) return;
+    screenTurn = current;
     emit();
   }, ORIENTATION_POLL_MS);
 

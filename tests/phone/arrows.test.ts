@@ -39,8 +39,16 @@ test.each([
   await app.fix(LOUVRE);
   await app.face(topOfPhone);
   device.orientation = orientation;
+  await app.resize(844, 390);
   await app.wait(500);
   expect(upright(await app.rotation())).toBe(0);
+});
+
+test("Android's split screen, which its library reports as landscape, turns no arrow", async () => {
+  const app = await open('/', east, { orientation: isIos ? 'PORTRAIT_UP' : 'LANDSCAPE_RIGHT' });
+  await app.fix(LOUVRE);
+  await app.face(90);
+  expect(await app.rotation()).toBe(0);
 });
 
 test('a negative true heading is a direction on Android and unknown on iOS; -1 is unknown on both', async () => {

@@ -19,6 +19,16 @@ test('the user is shown, and a fix does not redraw the pins', async () => {
   expect([device.mapRenders, app.getByTestId('tile-map').props.showsUserLocation]).toEqual([renders, true]);
 });
 
+test('the first region is one that the platforms accept, even with places all round the globe', async () => {
+  const places = [-140, -70, 0, 75, 150].map((lon) => place(`At ${lon}`, { lat: lon ? 89 : 1, lon }));
+  const app = await open('/map', { places });
+  expect(app.getByTestId('tile-map').props.initialRegion).toMatchObject({
+    latitude: 45,
+    latitudeDelta: 90,
+    longitudeDelta: 359,
+  });
+});
+
 test('a long press starts Add place with the coordinates filled in', async () => {
   const app = await open('/map');
   const nativeEvent = { coordinate: { latitude: -33.9249, longitude: 1e-7 } };

@@ -16,6 +16,9 @@ import { useStartingFrame } from './useStartingFrame';
 function TileMap({ places, actions }: MapProps): ReactElement {
   const look = useLook();
   const { lat, lon, latSpan, lonSpan } = useStartingFrame(places);
+  // A region must stop at the poles, and on Android one of a full turn has no width.
+  const latitudeDelta = Math.min(latSpan, 2 * (90 - Math.abs(lat)));
+  const longitudeDelta = Math.min(lonSpan, 359);
   // Before permission, iOS would prompt for it here.
   const isAllowed = usePositionStore(({ access }) => access === 'granted' || access === 'approximate');
   const isInFront = useAppStore((state) => state.isInFront);
@@ -27,7 +30,7 @@ function TileMap({ places, actions }: MapProps): ReactElement {
       key={isStill || places.length === 0 ? `${lat},${lon},${look}` : look}
       testID="tile-map"
       style={styles.map}
-      initialRegion={{ latitude: lat, longitude: lon, latitudeDelta: latSpan, longitudeDelta: lonSpan }}
+      initialRegion={{ latitude: lat, longitude: lon, latitudeDelta, longitudeDelta }}
       userInterfaceStyle={look}
       showsUserLocation={isAllowed && isInFront && !isStill}
       toolbarEnabled={false}

@@ -5,7 +5,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { usePalette, useStrings } from '@/hooks/usePreferences';
 import { usePositionStore } from '@/stores/position';
-import { corner, TOUCH } from '@/theme/metrics';
+import { corner, space, TOUCH } from '@/theme/metrics';
 import type { Pixel, Projection } from '@/utils/geo/frame';
 import type { Pin } from '@/utils/geo/pins';
 
@@ -32,12 +32,13 @@ export function PlotPin({ pin, onPress }: { pin: Pin; onPress?: () => void }): R
         { backgroundColor: isCar ? palette.caution : palette.accent },
       ]}
     >
-      {places.length > 1 && !isCar ? (
-        <Label size="xs" weight="700" tone="page" allowFontScaling={false}>
-          {places.length}
-        </Label>
-      ) : (
-        <Glyph name={isCar ? 'car' : CATEGORY_ICONS[category]} tone="page" size={18} />
+      <Glyph name={isCar ? 'car' : CATEGORY_ICONS[category]} tone="page" size={18} />
+      {places.length > 1 && (
+        <View style={[styles.more, { backgroundColor: palette.ink }]}>
+          <Label size="xs" weight="700" tone="page" allowFontScaling={false} numberOfLines={1}>
+            {`+${places.length - 1}`}
+          </Label>
+        </View>
       )}
     </View>
   );
@@ -84,6 +85,7 @@ const styles = StyleSheet.create({
   },
   head: { width: 34, height: 34, alignItems: 'center', justifyContent: 'center', borderRadius: corner.pill },
   car: { borderRadius: corner.md },
+  more: { position: 'absolute', top: -8, right: -8, paddingHorizontal: space.xs, borderRadius: corner.pill },
   ring: { borderWidth: 2, borderRadius: corner.pill, pointerEvents: 'none' },
   dot: { width: 14, height: 14, borderRadius: corner.pill },
 });

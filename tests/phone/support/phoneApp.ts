@@ -95,6 +95,10 @@ export async function launch(initialUrl = '/') {
           device.headingWatches.forEach((emit) => emit({ trueHeading, magHeading: 0, accuracy: 3, ...rest })),
         400,
       ),
+    resize(width: number, height: number) {
+      const size = { width, height, scale: 3, fontScale: 1 };
+      return perform(() => require('react-native').Dimensions.set({ window: size, screen: size }));
+    },
     setAppState: (state: string) =>
       perform(() => device.appStateListeners.forEach((listener) => listener(state))),
     /** Where an arrow points once it has settled, in degrees clockwise from the top of the screen. */
