@@ -11,17 +11,21 @@ const COLUMNS = ['t_ms', 'lat', 'lon', 'accuracy_m', 'speed_ms', 'course_deg'];
 const MAX_TIME_MS = 7 * 86_400_000;
 
 function readTrace(path: string): RawFix[] {
-  const { data, meta } = Papa.parse<Record<string, string | undefined>>(readFileSync(path, 'utf8'), {
+  const text = readFileSync(path, 'utf8').replace(/\r\n?/g, '\n');
+  // Spreadsheets put titles above the header.
+  const table = text.slice(Math.max(0, text.search(/^.*\bt_ms\b/im)));
+  const { data, meta } = Papa.parse<Record<string, string | undefined>>(table, {
     header: true,
     skipEmptyLines: 'greedy',
     transformHeader: (name) => name.trim().toLowerCase(),
   });
   const missing = COLUMNS.filter((name) => !meta.fields?.includes(name));
-  if (missing.length > 0) throw new Error(`the first line lacks the columns ${missing.join(', ')}`);
+  if (missing.length > 0) throw new Error(`the header lacks the columns ${missing.join(', ')}`);
 
   return data.map((row, index) => {
     const [time, lat, lon, accuracy, speed, heading] = COLUMNS.map((name) => {
-      const cell = row[name]?.trim();
+      // A comma is a decimal mark, unless it could be marking thousands.
+      const cell = row[name]?.trim().replace(/,(?!\d{3}$)/, '.');
       if (cell && Number.isNaN(Number(cell)) && cell !== 'NaN') {
         throw new Error(`row ${index + 1}: ${name} is "${cell}", not a number such as 12.5`);
       }
