@@ -20,15 +20,23 @@ function bundledPackages(): Set<string> {
   return new Set([...names, ...Object.keys(dependencies)]);
 }
 
+/** Unwrapped, so that a narrow screen can wrap them, and so that Hermes stores a repeated one only once. */
+function paragraphsOf(text: string): string[] {
+  return text
+    .trim()
+    .split(/\n\s*\n/)
+    .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim());
+}
+
 async function main(): Promise<void> {
   const bundled = bundledPackages();
-  const texts: string[] = [];
+  const texts: string[][] = [];
   const textOf = new Map<string, number>();
   for (const licence of await getProjectLicenses('./package.json', { omitVersions: true })) {
     const names = licence.dependencies.filter((name) => bundled.has(name));
     if (names.length === 0) continue;
     names.forEach((name) => textOf.set(name, texts.length));
-    texts.push([licence.content, ...licence.notices].join('\n\n').trim());
+    texts.push([licence.content, ...licence.notices].flatMap(paragraphsOf));
   }
   const packages = [...textOf.keys()].sort().map((name) => ({ name, text: textOf.get(name) }));
   writeFileSync('assets/licences.json', `${JSON.stringify({ packages, texts }, null, 1)}\n`);

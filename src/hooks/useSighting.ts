@@ -1,27 +1,51 @@
 /** Live figures for one place. A component renders only when the text that it picked has changed. */
 import { useShallow } from 'zustand/react/shallow';
 
+import type { Strings } from '@/i18n';
 import { useLocaleStore } from '@/stores/locale';
-import { type PositionState, usePositionStore } from '@/stores/position';
+import { usePositionStore } from '@/stores/position';
 import { useRoadsStore } from '@/stores/roads';
 import { useSettingsStore } from '@/stores/settings';
 import type { Place } from '@/types/place';
+import { formatAge } from '@/utils/format/time';
 import { sight, type Sighting } from '@/utils/places/sighting';
 
 import { useStrings } from './usePreferences';
 
+interface LiveSighting extends Sighting {
+  hasArrow: boolean;
+  /** The figures come from an old position, and are to be dimmed. */
+  isOld: boolean;
+  /** What the travel time rests on, when that is not the chosen mode: the road, or a walk to the car. */
+  way: string | null;
+  /** How long ago the car spot was saved. Null for any other place. */
+  parked: string | null;
+}
+
+function parkedText(place: Place, now: number, { car, time }: Strings): string {
+  const ageMs = now - Date.parse(place.createdAt);
+  return car.parked(ageMs < 60_000 ? null : formatAge(ageMs, time));
+}
+
 export function useSighting<Picked extends object>(
   place: Place,
-  pick: (sighting: Sighting, position: PositionState) => Picked,
+  pick: (seen: LiveSighting) => Picked,
 ): Picked {
   const words = useStrings();
   const settings = useSettingsStore((state) => state.value);
   const is24Hour = useLocaleStore((locale) => locale.is24Hour);
   const road = useRoadsStore((state) => state.roads.get(place.id)?.estimate);
   return usePositionStore(
-    useShallow((position) => {
-      const { from, now } = position;
-      return pick(sight(place, road, { from, now, settings, words, is24Hour }), position);
+    useShallow(({ from, now, signal }) => {
+      const seen = sight(place, road, { from, now, settings, words, is24Hour });
+      const onFoot = seen.journey && place.isCar ? words.list.onFoot : null;
+      return pick({
+        ...seen,
+        hasArrow: seen.bearing !== null,
+        isOld: signal === 'old',
+        way: seen.journey?.isRoad ? words.list.road : onFoot,
+        parked: place.isCar ? parkedText(place, now, words) : null,
+      });
     }),
   );
 }

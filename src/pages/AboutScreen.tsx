@@ -54,7 +54,7 @@ export function AboutScreen(): ReactElement {
           buttons={<ActionButton label={common.close} testID="dialog-cancel" onPress={close} style={GROW} />}
         >
           <Label size="xs" tone="second" selectable>
-            {licences.texts[open.text]}
+            {licences.texts[open.text].join('\n\n')}
           </Label>
         </Dialog>
       )}

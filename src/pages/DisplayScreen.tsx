@@ -26,7 +26,8 @@ export function DisplayScreen(): ReactElement {
   const order = useSetting(sort);
   const saved = usePlacesStore((state) => state.value);
   // One position for the whole visit, so that rows stay put while they are being ticked.
-  const [from] = useState(() => usePositionStore.getState().from);
+  const hasPosition = usePositionStore((state) => state.from !== null);
+  const from = useMemo(() => (hasPosition ? usePositionStore.getState().from : null), [hasPosition]);
   const places = useMemo(() => sortPlaces(saved, order, rank, from), [saved, order, rank, from]);
   const hint = places.length === 0 ? list.emptyTitle : surface === 'widget' && display.widgetHint;
 

@@ -9,6 +9,7 @@ import type { MapProps } from '@/components/map/types';
 import { openPlace } from '@/components/places/openPlace';
 import { Busy } from '@/components/ui/Blank';
 import { Label } from '@/components/ui/Label';
+import { useIsReadingPlaces } from '@/hooks/usePlace';
 import { useStrings } from '@/hooks/usePreferences';
 import { usePlacesStore } from '@/stores/places';
 import { formatDegreesBriefly } from '@/utils/format/coordinates';
@@ -25,7 +26,7 @@ const ACTIONS: MapProps['actions'] = {
 export function MapScreen(): ReactElement {
   const { map } = useStrings();
   const places = usePlacesStore((state) => state.value);
-  const isReading = usePlacesStore((state) => !state.isLoaded && !state.fault);
+  const isReading = useIsReadingPlaces();
   return (
     <Screen title={map.title}>
       {isReading ? <Busy /> : <PlacesMap places={places} actions={ACTIONS} />}

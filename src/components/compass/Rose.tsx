@@ -12,10 +12,10 @@ import { Arrow, Pointer } from '../position/Pointer';
 import { Label } from '../ui/Label';
 
 function Needle({ place, size }: { place: Place; size: number }): ReactElement {
-  const { direction, hasArrow, isOld } = useSighting(place, (seen, { signal }) => ({
+  const { direction, hasArrow, isOld } = useSighting(place, (seen) => ({
     direction: seen.direction,
-    hasArrow: seen.bearing !== null,
-    isOld: signal === 'old',
+    hasArrow: seen.hasArrow,
+    isOld: seen.isOld,
   }));
   return hasArrow ? (
     <Arrow target={place} size={size} isDimmed={isOld} testID="compass-needle" />

@@ -11,7 +11,6 @@ import { UNKNOWN } from '@/utils/format/speed';
 import { wholeDegrees } from '@/utils/geo/angles';
 
 import { BigDistance } from '../places/BigDistance';
-import { parkedText } from '../places/parkedText';
 import { GpsBadge } from '../position/GpsBadge';
 import { NorthUpNote } from '../position/NorthUpNote';
 import { Arrow } from '../position/Pointer';
@@ -20,23 +19,17 @@ import { Label } from '../ui/Label';
 import { Cluster } from '../ui/Panel';
 
 export function DetailFigures({ place }: { place: Place }): ReactElement {
-  const strings = useStrings();
-  const { detail, list, modes } = strings;
+  const { detail, list, modes } = useStrings();
   const unit = useSetting('unit');
-  const seen = useSighting(place, ({ bearing, direction, eta, arrival, journey }, { signal, now }) => ({
-    hasArrow: bearing !== null,
-    bearing: bearing === null ? direction : `${wholeDegrees(bearing)}° ${direction}`,
-    eta,
-    way: journey
-      ? (journey.isRoad && list.road) || (place.isCar ? list.onFoot : modes[journey.mode])
-      : undefined,
-    arrival: arrival ?? UNKNOWN,
+  const seen = useSighting(place, ({ metres, bearing, journey, ...text }) => ({
+    ...text,
+    bearing: bearing === null ? text.direction : `${wholeDegrees(bearing)}° ${text.direction}`,
+    way: journey ? (text.way ?? modes[journey.mode]) : undefined,
+    arrival: text.arrival ?? UNKNOWN,
     travel: journey ? formatDistance(journey.metres, unit) : UNKNOWN,
     basis: journey ? (journey.isRoad ? list.road : detail.estimated) : undefined,
-    isDimmed: signal === 'old',
-    parked: parkedText(place, now, strings),
   }));
-  const { isDimmed } = seen;
+  const isDimmed = seen.isOld;
 
   return (
     <>

@@ -56,7 +56,7 @@ export function Instrument({
         {isWide && <View style={styles.beside}>{face(size)}</View>}
         <View style={styles.fill}>
           <ScrollView tabIndex={0} contentContainerStyle={[CENTRED, styles.middle]}>
-            <View style={[styles.body, !isWide && styles.tall]}>
+            <View style={[styles.body, !isWide && styles.tall, !bar && styles.last]}>
               <View style={styles.status}>
                 <GpsBadge />
                 {hasArrow && <NorthUpNote />}
@@ -81,6 +81,7 @@ const styles = StyleSheet.create({
   middle: { flexGrow: 1, justifyContent: 'center' },
   tall: { flexGrow: 1 },
   body: { gap: space.sm, paddingHorizontal: space.md, paddingTop: space.sm },
+  last: { paddingBottom: space.md },
   status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
   controls: { paddingHorizontal: space.md, paddingTop: space.sm, paddingBottom: 12 },
 });

@@ -21,7 +21,7 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-export function goBack(): void {
+function goBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');
 }

@@ -11,10 +11,10 @@ import { Label } from '../ui/Label';
 
 export function BigDistance({ place, isCentred }: { place: Place; isCentred?: boolean }): ReactElement {
   const unit = useSetting('unit');
-  const { distance, exact, isOld } = useSighting(place, ({ distance, metres }, { signal }) => ({
+  const { distance, exact, isOld } = useSighting(place, ({ distance, metres, isOld }) => ({
     distance,
     exact: metres === null ? null : formatExact(metres, unit),
-    isOld: signal === 'old',
+    isOld,
   }));
   return (
     <View accessible>
@@ -27,11 +27,10 @@ export function BigDistance({ place, isCentred }: { place: Place; isCentred?: bo
       >
         {distance}
       </Label>
-      {exact && (
-        <Label testID="exact-distance" size="lg" weight="600" tone="second" isCentred={isCentred}>
-          {exact}
-        </Label>
-      )}
+      {/* It keeps its line when empty, so that nothing jumps on the way in. */}
+      <Label testID="exact-distance" size="lg" weight="600" tone="second" isCentred={isCentred}>
+        {exact ?? '\u00a0'}
+      </Label>
     </View>
   );
 }

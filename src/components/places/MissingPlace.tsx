@@ -1,6 +1,7 @@
 /** Stands in for a linked place that is still being read, cannot be read, or is gone. */
 import type { ReactElement } from 'react';
 
+import { useIsReadingPlaces } from '@/hooks/usePlace';
 import { useStrings } from '@/hooks/usePreferences';
 import { usePlacesStore } from '@/stores/places';
 
@@ -9,7 +10,8 @@ import { Busy } from '../ui/Blank';
 
 export function MissingPlace(): ReactElement | null {
   const { detail } = useStrings();
-  const { isLoaded, fault } = usePlacesStore();
+  const isLoaded = usePlacesStore((state) => state.isLoaded);
+  const isReading = useIsReadingPlaces();
   if (isLoaded) return <DeadEnd title={detail.goneTitle} hint={detail.goneHint} />;
-  return fault === null || fault === 'slow' ? <Busy /> : null;
+  return isReading ? <Busy /> : null;
 }

@@ -2,6 +2,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { useIsReadingPlaces } from '@/hooks/usePlace';
 import { useStrings } from '@/hooks/usePreferences';
 import { usePlacesStore } from '@/stores/places';
 
@@ -10,7 +11,8 @@ import { Blank, Busy } from '../ui/Blank';
 
 export function NoRows(): ReactElement | null {
   const { list, display } = useStrings();
-  const { value, isLoaded, fault } = usePlacesStore();
+  const { value, isLoaded } = usePlacesStore();
+  const isReading = useIsReadingPlaces();
   if (value.length > 0) {
     return (
       <Blank icon="eye-off-outline" title={list.hiddenTitle} hint={list.hiddenHint}>
@@ -22,6 +24,6 @@ export function NoRows(): ReactElement | null {
       </Blank>
     );
   }
-  if (!isLoaded) return fault === null || fault === 'slow' ? <Busy /> : null;
+  if (!isLoaded) return isReading ? <Busy /> : null;
   return <Blank icon="location-outline" title={list.emptyTitle} hint={list.emptyHint} />;
 }

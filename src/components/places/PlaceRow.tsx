@@ -14,7 +14,6 @@ import { Label } from '../ui/Label';
 import { usePanelStyle } from '../ui/Panel';
 import { Touch, type TouchProps } from '../ui/Touch';
 import { CATEGORY_ICONS } from './icons';
-import { parkedText } from './parkedText';
 
 interface PlaceRowProps extends TouchProps {
   place: Place;
@@ -30,22 +29,13 @@ export function PlaceRow({ place, style, ...touch }: PlaceRowProps): ReactElemen
   const { tint } = usePalette();
   const panel = usePanelStyle();
   const { column, textScale } = useRoom();
-  const { distance, direction, eta, arrival, hasArrow, isRoad, isOld, parked } = useSighting(
+  const { distance, direction, eta, arrival, hasArrow, isOld, way, parked } = useSighting(
     place,
-    (seen, { signal, now }) => ({
-      distance: seen.distance,
-      direction: seen.direction,
-      eta: seen.eta,
-      arrival: seen.arrival,
-      hasArrow: seen.bearing !== null,
-      isRoad: seen.journey?.isRoad ?? false,
-      isOld: signal === 'old',
-      parked: parkedText(place, now, strings),
-    }),
+    // Text alone: the raw figures change on every fix.
+    ({ metres, bearing, journey, ...text }) => text,
   );
 
   const tone = isOld ? 'faint' : 'ink';
-  const way = (isRoad && list.road) || (place.isCar && list.onFoot);
   const spoken = arrival
     ? [
         distance,
@@ -80,8 +70,8 @@ export function PlaceRow({ place, style, ...touch }: PlaceRowProps): ReactElemen
           <Label testID="place-eta" size="sm" tone="second">
             {eta}
           </Label>
-          {arrival && way && (
-            <Label size="sm" tone={isRoad ? 'accent' : 'second'}>
+          {way && (
+            <Label size="sm" tone={place.isCar ? 'second' : 'accent'}>
               {way}
             </Label>
           )}

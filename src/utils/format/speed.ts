@@ -8,7 +8,7 @@ export const UNKNOWN = '--';
 
 export const SPEED_LABEL: Record<Unit, string> = { km: 'km/h', mi: 'mph' };
 
-export function msToUnit(speedMs: number, unit: Unit): number {
+function msToUnit(speedMs: number, unit: Unit): number {
   return (speedMs * 3600) / METRES_PER[unit];
 }
 

@@ -7,7 +7,7 @@ import type { Codec, Decoded } from '@/types/storage';
 import { applyPlaceChange, withOneCar } from '../places/changes';
 import { Latitude, Longitude, Moment } from './fields';
 
-export const MAX_PLACES = 2000;
+const MAX_PLACES = 2000;
 /** Android can write a value over about 2 MB, but cannot read it back. */
 const MAX_BYTES = 1_800_000;
 
