@@ -1,6 +1,12 @@
 import { AWKWARD_NAME, EIFFEL, LOUVRE, offset, place, scatter } from '../support/samples';
 import { expect, test } from './support';
 
+/** How far an arrow is from straight up, in whole degrees. */
+const turnOf = (arrow) =>
+  arrow.evaluate(
+    ({ style }) => Math.abs(Math.round(parseFloat(style.transform.slice('rotate('.length)))) % 360,
+  );
+
 test('a name with markup stays that text on every screen', async ({ app, page }) => {
   const shown = page.getByText(AWKWARD_NAME, { exact: true }).filter({ visible: true });
   await app.open('/place/new?lat=48.8584&lon=2.2945');
@@ -77,7 +83,7 @@ test('the arrow follows the compass, and a row stays put under the pointer', asy
   await app.open('/', { places: [place('A', offset(LOUVRE, 0, 500)), place('B', offset(LOUVRE, 0, -600))] });
   await app.fix(LOUVRE);
   await app.face(90);
-  await expect(app.id('place-arrow').first()).toHaveAttribute('style', /rotate\(-?0(\.0\d*)?deg\)/);
+  await expect.poll(() => turnOf(app.id('place-arrow').first())).toBe(0);
   await app.id('place-row').first().hover();
   await page.mouse.down();
   await page.waitForTimeout(100);
@@ -85,6 +91,29 @@ test('the arrow follows the compass, and a row stays put under the pointer', asy
   await expect(app.id('place-distance')).toHaveText(['0.8 km', '0.3 km']);
   await page.mouse.up();
   await expect(page).toHaveURL('/place/a');
+});
+
+test('a covered list stays short, and comes back live and where it was scrolled to', async ({
+  app,
+  page,
+}) => {
+  const places = Array.from({ length: 1000 }, (_, i) => place(`Row ${i}`, offset(LOUVRE, 0, 1000)));
+  const row = app.id('place-row').filter({ has: page.getByText('Row 40', { exact: true }) });
+  await app.open('/settings', { places });
+  await app.press('Back');
+  await app.fix(LOUVRE);
+  await app.id('place-row').first().hover();
+  await page.mouse.wheel(0, 3000);
+  await row.click();
+  await app.fix(offset(LOUVRE, 0, 3000));
+  await expect(app.id('big-distance')).toHaveText('2.0 km');
+  expect(await page.getByTestId('place-row').count()).toBeLessThan(40);
+
+  await app.press('Back');
+  await expect(row).toBeInViewport();
+  await expect(row.getByTestId('place-distance')).toHaveText('2.0 km');
+  await app.face(270);
+  await expect.poll(() => turnOf(row.getByTestId('place-arrow'))).toBe(0);
 });
 
 test('two tabs keep each other’s places', async ({ app, page }) => {

@@ -10,6 +10,7 @@ import { BAR_TEXT_GROWTH, space, TOUCH } from '@/theme/metrics';
 
 import { GlyphButton } from '../ui/ActionButton';
 import { Label } from '../ui/Label';
+import { PageBody } from './PageBody';
 import { StorageNotice } from './StorageNotice';
 
 interface ScreenProps {
@@ -73,7 +74,7 @@ export function Screen({ title, toolbar, isBare, children }: ScreenProps): React
       <View style={[styles.fill, sides, { paddingBottom: insets.bottom }]}>
         <StorageNotice />
         <View style={styles.fill}>
-          {children}
+          <PageBody>{children}</PageBody>
           {isBare && <View style={styles.corner}>{back}</View>}
         </View>
       </View>
