@@ -7,12 +7,21 @@ export const RADIANS = Math.PI / 180;
 // Bound once: an interpreter pays for every property look-up, and these run for each place on each fix.
 const { sin, cos, asin, atan2, sqrt } = Math;
 
-/** The haversine formula. */
+/** The haversine formula, with the part that depends on `from` worked out once for a whole list. */
+export function distancesFrom({ lat, lon }: Point): (to: Point) => number {
+  const fromCos = cos(lat * RADIANS);
+  const half = RADIANS / 2;
+  const diameter = 2 * EARTH_RADIUS_M;
+  return (to) => {
+    const north = sin((to.lat - lat) * half);
+    const east = sin((to.lon - lon) * half);
+    const h = north * north + fromCos * cos(to.lat * RADIANS) * east * east;
+    return diameter * asin(h < 1 ? sqrt(h) : 1);
+  };
+}
+
 export function distanceM(from: Point, to: Point): number {
-  const north = sin((to.lat - from.lat) * (RADIANS / 2));
-  const east = sin((to.lon - from.lon) * (RADIANS / 2));
-  const h = north * north + cos(from.lat * RADIANS) * cos(to.lat * RADIANS) * east * east;
-  return 2 * EARTH_RADIUS_M * asin(h < 1 ? sqrt(h) : 1);
+  return distancesFrom(from)(to);
 }
 
 /** The initial bearing from true north, from 0 up to 360. */

@@ -3,7 +3,7 @@ import type { Place, RankField } from '@/types/place';
 import type { Point } from '@/types/position';
 import type { Order } from '@/types/settings';
 
-import { distanceM } from '../geo/sphere';
+import { distancesFrom } from '../geo/sphere';
 
 /** Jitter of 3 m can shift the difference between two distances by 12 m. */
 const OVERTAKE_M = 15;
@@ -22,8 +22,9 @@ const byVisits: Comparison = (a, b) =>
 function nearestFirst(places: readonly Place[], from: Point): Place[] {
   // Centimetres and the index share one number, so the engine sorts without calling back for each pair.
   const count = places.length;
+  const metresTo = distancesFrom(from);
   const keys = new Float64Array(count);
-  for (let i = 0; i < count; i += 1) keys[i] = Math.round(distanceM(from, places[i]) * 100) * count + i;
+  for (let i = 0; i < count; i += 1) keys[i] = Math.round(metresTo(places[i]) * 100) * count + i;
   keys.sort();
 
   const sorted: Place[] = [];
@@ -67,11 +68,12 @@ export function sortPlaces(
  * One pass for an order that is nearly right. Returns the same array when nothing has passed.
  */
 export function keepNearestFirst(places: readonly Place[], from: Point): readonly Place[] {
+  const metresTo = distancesFrom(from);
   let moved: Place[] | null = null;
   // farthest[i] is the greatest distance among the first i + 1 places.
   const farthest = new Float64Array(places.length);
   for (let i = 0; i < places.length; i += 1) {
-    const metres = distanceM(from, places[i]);
+    const metres = metresTo(places[i]);
     let slot = i;
     for (; slot > 0 && farthest[slot - 1] > metres + OVERTAKE_M; slot -= 1) {
       moved ??= [...places];
