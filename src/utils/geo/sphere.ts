@@ -5,7 +5,7 @@ export const EARTH_RADIUS_M = 6_371_008.8;
 export const RADIANS = Math.PI / 180;
 
 // Bound once: an interpreter pays for every property look-up, and these run for each place on each fix.
-const { sin, cos, asin, atan2, sqrt } = Math;
+const { sin, cos, tan, asin, atan2, sqrt } = Math;
 
 /** The haversine formula, with the part that depends on `from` worked out once for a whole list. */
 export function distancesFrom({ lat, lon }: Point): (to: Point) => number {
@@ -27,11 +27,9 @@ export function distanceM(from: Point, to: Point): number {
 /** The initial bearing from true north, from 0 up to 360. */
 export function bearingDeg(from: Point, to: Point): number {
   const fromLat = from.lat * RADIANS;
-  const toLat = to.lat * RADIANS;
   const across = (to.lon - from.lon) * RADIANS;
-  const toCos = cos(toLat);
-  const north = cos(fromLat) * sin(toLat) - sin(fromLat) * toCos * cos(across);
-  return (atan2(sin(across) * toCos, north) / RADIANS + 360) % 360;
+  const north = cos(fromLat) * tan(to.lat * RADIANS) - sin(fromLat) * cos(across);
+  return (atan2(sin(across), north) / RADIANS + 360) % 360;
 }
 
 export function isOnEarth({ lat, lon }: Point): boolean {
