@@ -1,14 +1,6 @@
 /** The widget as SwiftUI views. The layout is compiled to a string, so it can use only its arguments and @expo/ui. */
-import { HStack, Link, Spacer, Text, VStack } from '@expo/ui/swift-ui';
-import {
-  containerBackground,
-  font,
-  foregroundStyle,
-  frame,
-  layoutPriority,
-  lineLimit,
-  widgetURL,
-} from '@expo/ui/swift-ui/modifiers';
+import type * as Views from '@expo/ui/swift-ui';
+import type * as Modifiers from '@expo/ui/swift-ui/modifiers';
 import { createWidget, type WidgetEnvironment } from 'expo-widgets';
 import type { ReactElement } from 'react';
 
@@ -16,6 +8,18 @@ import type { PALETTES } from '@/theme/palette';
 
 import type { WidgetContent } from './content';
 import { widgetName } from './identity.json';
+
+// The widget's runtime has these as globals. Importing them would only add 0.1 MB to the app.
+declare const { HStack, Link, Spacer, Text, VStack }: typeof Views;
+declare const {
+  containerBackground,
+  font,
+  foregroundStyle,
+  frame,
+  layoutPriority,
+  lineLimit,
+  widgetURL,
+}: typeof Modifiers;
 
 /** Both are absent in the widget gallery's preview. */
 interface IosLayoutProps {
