@@ -94,6 +94,7 @@ export const en = {
   car: {
     name: 'Parked car',
     park: 'Park here',
+    parkAgain: 'Park here',
     find: 'Find car',
     parked: (age: string | null): string => (age ? `Parked ${age} ago` : 'Just parked'),
     replaceTitle: 'Replace saved parking spot?',

@@ -87,6 +87,7 @@ export const ja: Strings = {
   car: {
     name: '駐車位置',
     park: 'ここに駐車',
+    parkAgain: '駐車',
     find: '車を探す',
     parked: (age) => (age ? `${age}前に駐車` : 'たった今駐車'),
     replaceTitle: '保存済みの駐車位置を置き換えますか？',

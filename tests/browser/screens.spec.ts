@@ -167,3 +167,14 @@ test('with 2,000 full places no screen draws more than a screenful, and the last
     expect(await app.id(id).count()).toBeLessThan(100);
   }
 });
+
+test('a render that throws gives the error page, and Retry brings the places back', async ({ app, page }) => {
+  await app.open('/', { places: [place('Tower')] });
+  await page.evaluate('realHours = Date.prototype.getHours; Date.prototype.getHours = null');
+  await app.fix(LOUVRE);
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await page.evaluate('Date.prototype.getHours = realHours; undefined');
+  await app.press('Retry');
+  await app.fix(offset(EIFFEL, 500));
+  await expect(app.id('place-distance')).toHaveText('0.5 km');
+});

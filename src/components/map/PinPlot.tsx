@@ -96,6 +96,6 @@ export function PinPlot({ places, actions }: MapProps): ReactElement {
 
 const styles = StyleSheet.create({
   plot: { flex: 1, overflow: 'hidden' },
-  note: { position: 'absolute', left: space.sm, bottom: space.sm, pointerEvents: 'none' },
+  note: { position: 'absolute', left: space.md, bottom: space.md, pointerEvents: 'none' },
   zoomOut: { position: 'absolute', right: space.sm, top: space.sm },
 });

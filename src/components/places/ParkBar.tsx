@@ -46,7 +46,7 @@ export function ParkBar(): ReactElement {
         <ActionButton
           {...(carId ? { style: styles.beside } : main)}
           isLarge
-          label={car.park}
+          label={carId ? car.parkAgain : car.park}
           testID="park-here"
           onPress={park}
         />
