@@ -104,7 +104,10 @@ test('a covered list stays short, and comes back live and where it was scrolled 
   await app.fix(LOUVRE);
   await app.id('place-row').first().hover();
   await page.mouse.wheel(0, 3000);
-  await row.click();
+  await row.waitFor();
+  // A tap while the list is still settling.
+  await page.mouse.wheel(0, 10);
+  await row.dispatchEvent('click');
   await app.fix(offset(LOUVRE, 0, 3000));
   await expect(app.id('big-distance')).toHaveText('2.0 km');
   expect(await page.getByTestId('place-row').count()).toBeLessThan(40);
