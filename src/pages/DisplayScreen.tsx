@@ -11,6 +11,7 @@ import { CENTRED } from '@/components/ui/Column';
 import { Label } from '@/components/ui/Label';
 import { Options } from '@/components/ui/Options';
 import { Section } from '@/components/ui/Panel';
+import { useHasPosition } from '@/hooks/useHasPosition';
 import { useSetting, useStrings } from '@/hooks/usePreferences';
 import { usePlacesStore } from '@/stores/places';
 import { usePositionStore } from '@/stores/position';
@@ -26,7 +27,7 @@ export function DisplayScreen(): ReactElement {
   const order = useSetting(sort);
   const saved = usePlacesStore((state) => state.value);
   // One position for the whole visit, so that rows stay put while they are being ticked.
-  const hasPosition = usePositionStore((state) => state.from !== null);
+  const hasPosition = useHasPosition();
   const from = useMemo(() => (hasPosition ? usePositionStore.getState().from : null), [hasPosition]);
   const places = useMemo(() => sortPlaces(saved, order, rank, from), [saved, order, rank, from]);
   const hint = places.length === 0 ? list.emptyTitle : surface === 'widget' && display.widgetHint;

@@ -1,8 +1,8 @@
 /** Asks for a road estimate. It stays hidden while the routing service gives none. */
 import { type ReactElement, useEffect } from 'react';
 
+import { useHasPosition } from '@/hooks/useHasPosition';
 import { useStrings } from '@/hooks/usePreferences';
-import { usePositionStore } from '@/stores/position';
 import { fetchRoad, useRoadsStore } from '@/stores/roads';
 import type { Place } from '@/types/place';
 
@@ -11,7 +11,7 @@ import { GROW } from '../ui/Panel';
 
 export function RoadButton({ place }: { place: Place }): ReactElement | null {
   const { detail } = useStrings();
-  const hasPosition = usePositionStore((state) => state.from !== null);
+  const hasPosition = useHasPosition();
   const hasRoad = useRoadsStore((state) => state.roads.has(place.id));
   // Asking once is the only way to learn whether the service has an answer.
   useEffect(() => {

@@ -7,9 +7,9 @@ import { useFocusEffect } from 'expo-router';
 import { memo, type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useHasPosition } from '@/hooks/useHasPosition';
 import { useSetting, useStrings } from '@/hooks/usePreferences';
 import { holdOrder, releaseOrder, useListOrderStore } from '@/stores/listOrder';
-import { usePositionStore } from '@/stores/position';
 import { space } from '@/theme/metrics';
 
 import { NorthUpNote } from '../position/NorthUpNote';
@@ -39,7 +39,7 @@ const NOT_ANCHORED = { disabled: true };
 export function PlaceList({ above }: { above?: ReactNode }): ReactElement {
   const { orders } = useStrings();
   const order = useSetting('mainSort');
-  const hasPosition = usePositionStore((state) => state.from !== null);
+  const hasPosition = useHasPosition();
   const count = useListOrderStore((state) => state.places.length);
   const slots = useMemo(() => Array.from({ length: count }, (_, index) => index), [count]);
   useFocusEffect(releaseOnBlur);

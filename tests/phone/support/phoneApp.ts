@@ -36,7 +36,7 @@ export function resetApp() {
 export async function launch(initialUrl = '/') {
   resetApp();
   const now = Date.now();
-  const { act, fireEvent, renderRouter, within } = require('expo-router/testing-library');
+  const { act, fireEvent, renderRouter } = require('expo-router/testing-library');
   // Loading the testing library resets the clock.
   jest.setSystemTime(now);
   const { Profiler, createElement } = require('react');
@@ -69,7 +69,6 @@ export async function launch(initialUrl = '/') {
   return {
     ...view,
     fireEvent,
-    within,
     wait,
     perform,
     fix,

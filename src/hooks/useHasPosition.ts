@@ -1,0 +1,6 @@
+/** Whether there is any position to measure from, however old. */
+import { usePositionStore } from '@/stores/position';
+
+export function useHasPosition(): boolean {
+  return usePositionStore((state) => state.from !== null);
+}
