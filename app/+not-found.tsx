@@ -1,1 +1,1 @@
-export { LostScreen as default } from '@/pages/LostScreen';
+export { NotFoundScreen as default } from '@/pages/NotFoundScreen';

@@ -51,8 +51,8 @@ function replay(fixes: RawFix[]): string {
       clock = Math.max(clock, fixes[next].timestamp);
       trip = receiveFix(trip, fixes[next], clock);
     }
-    const { speedMs, maxMs, distanceM } = readTrip(trip, second * 1000);
-    lines.push([second, speedMs, maxMs, distanceM].join());
+    const { speedMps, maxMps, distanceM } = readTrip(trip, second * 1000);
+    lines.push([second, speedMps, maxMps, distanceM].join());
   }
   return lines.join('\n');
 }

@@ -2,5 +2,5 @@
 import { usePositionStore } from '@/stores/position';
 
 export function useHasPosition(): boolean {
-  return usePositionStore((state) => state.from !== null);
+  return usePositionStore((state) => state.origin !== null);
 }

@@ -4,9 +4,9 @@ import { useRef } from 'react';
 import { findCar, parkCar, usePlacesStore } from '@/stores/places';
 import { ask } from '@/stores/question';
 
-import { useFixTaker } from './useFixTaker';
+import { usePositionCapture } from './usePositionCapture';
 import { useStrings } from './usePreferences';
-import { useRefusal } from './useRefusal';
+import { useListFullAlert } from './useListFullAlert';
 
 /** The button becomes Find car at once, so the second half of a double tap must land on nothing. */
 const DOUBLE_TAP_MS = 500;
@@ -20,8 +20,8 @@ interface Parking {
 
 export function useParking(): Parking {
   const { car, common } = useStrings();
-  const { isWaiting, take, cancel } = useFixTaker();
-  const refuse = useRefusal();
+  const { isWaiting, take, cancel } = usePositionCapture();
+  const alertListFull = useListFullAlert();
   const parkedAt = useRef(0);
   const hasJustParked = (): boolean => Math.abs(Date.now() - parkedAt.current) < DOUBLE_TAP_MS;
 
@@ -37,7 +37,7 @@ export function useParking(): Parking {
       cancel: common.cancel,
     };
     if ((isReplacing || doubts) && !(await ask(question))) return;
-    if (!parkCar(taken.fix, car.name)) refuse();
+    if (!parkCar(taken.fix, car.name)) alertListFull();
     else if (!isReplacing) parkedAt.current = Date.now();
   }
 

@@ -2,7 +2,7 @@
 import { useState } from 'react';
 import { Platform } from 'react-native';
 
-import type { Category, Place, PlaceDetails, Spot } from '@/types/place';
+import type { Category, Place, PlaceDetails, PlaceLocation } from '@/types/place';
 import { formatDegreesBriefly } from '@/utils/format/coordinates';
 import { type ParsedCoordinates, parseCoordinates } from '@/utils/geo/parseCoordinates';
 import { cleanName, cleanNote, nameProblem, noteProblem } from '@/utils/places/details';
@@ -15,8 +15,8 @@ interface Draft {
   lat: string;
   lon: string;
   /** What was picked on the other two tabs. Each tab keeps its own, so that switching loses nothing. */
-  address: Spot | null;
-  current: Spot | null;
+  address: PlaceLocation | null;
+  current: PlaceLocation | null;
   name: string;
   note: string;
   category: Category;
@@ -38,10 +38,10 @@ export interface PlaceFormState {
   isDirty: boolean;
   coordinates: ParsedCoordinates;
   /** The position that the open tab gives. */
-  spot: Spot | null;
+  spot: PlaceLocation | null;
   details: PlaceDetails;
   /** Null until everything is valid. */
-  result: (Spot & PlaceDetails) | null;
+  result: (PlaceLocation & PlaceDetails) | null;
 }
 
 function firstDraft({ place, pressed }: FormStart): Draft {
@@ -59,7 +59,7 @@ function firstDraft({ place, pressed }: FormStart): Draft {
   };
 }
 
-function spotOf({ lat, lon, source, address }: Spot): Spot {
+function spotOf({ lat, lon, source, address }: PlaceLocation): PlaceLocation {
   return { lat, lon, source, address };
 }
 
@@ -71,7 +71,7 @@ export function usePlaceForm(start: FormStart): PlaceFormState {
 
   const coordinates = parseCoordinates(draft.lat, draft.lon);
   const isUntouched = draft.lat === first.lat && draft.lon === first.lon;
-  const typed: Spot | null =
+  const typed: PlaceLocation | null =
     isUntouched && start.place
       ? spotOf(start.place)
       : coordinates.point && { ...coordinates.point, source: isUntouched ? 'map' : 'coords', address: null };

@@ -1,4 +1,4 @@
-/** The settings, and the look and language that follow from them and the device. */
+/** The settings, and the colours and language that follow from them and the device. */
 import { useColorScheme } from 'react-native';
 
 import { type Strings, stringsFor } from '@/i18n';
@@ -11,14 +11,14 @@ export function useSetting<Key extends keyof Settings>(key: Key): Settings[Key] 
   return useSettingsStore((state) => state.value[key]);
 }
 
-export function useLook(): 'light' | 'dark' {
+export function useColorMode(): 'light' | 'dark' {
   const appearance = useSetting('appearance');
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
   return appearance === 'system' ? system : appearance;
 }
 
 export function usePalette(): Palette {
-  return PALETTES[useLook()];
+  return PALETTES[useColorMode()];
 }
 
 export function useStrings(): Strings {

@@ -4,7 +4,7 @@ import { formatSpeed } from '@/utils/format/speed';
 
 import { useSetting } from './usePreferences';
 
-export function useSpeedText(which: 'speedMs' | 'maxMs' | 'averageMs'): string {
+export function useSpeedText(which: 'speedMps' | 'maxMps' | 'averageMps'): string {
   const unit = useSetting('unit');
   const mode = useSetting('travelMode');
   return usePositionStore((state) => formatSpeed(state.reading[which], unit, mode));

@@ -63,7 +63,7 @@ export const en = {
     denied: 'Location permission is denied, so there are no distances.',
     off: 'Location is switched off on this device.',
     approximate: 'Precise location is off. Distances may be far out.',
-    mend: { denied: 'Location settings', off: 'Switch it on', approximate: 'Use precise location' },
+    remedies: { denied: 'Location settings', off: 'Switch it on', approximate: 'Use precise location' },
     inBrowser: 'Allow location in this site’s settings in your browser.',
   },
   storage: {

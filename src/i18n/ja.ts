@@ -57,7 +57,7 @@ export const ja: Strings = {
     denied: '位置情報が許可されていないため、距離を表示できません。',
     off: 'この端末の位置情報がオフになっています。',
     approximate: '正確な位置情報がオフです。距離が大きくずれることがあります。',
-    mend: { denied: '位置情報の設定', off: 'オンにする', approximate: '正確な位置情報を使う' },
+    remedies: { denied: '位置情報の設定', off: 'オンにする', approximate: '正確な位置情報を使う' },
     inBrowser: 'ブラウザのサイト設定で位置情報を許可してください。',
   },
   storage: {

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/frame/Screen';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { CENTRED } from '@/components/ui/Column';
+import { CENTRED } from '@/components/ui/ScrollColumn';
 import { Label, SectionLabel } from '@/components/ui/Label';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Dialog } from '@/components/ui/Overlay';

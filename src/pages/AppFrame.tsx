@@ -5,20 +5,20 @@ import { type ReactElement, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { QuestionDialog } from '@/components/frame/QuestionDialog';
-import { useLook, usePalette, useStrings } from '@/hooks/usePreferences';
-import { dressWindow } from '@/services/windowDress';
+import { useColorMode, usePalette, useStrings } from '@/hooks/usePreferences';
+import { applyWindowTheme } from '@/services/windowTheme';
 import { startUp } from '@/stores/startUp';
 
 export function AppFrame(): ReactElement {
   const { page } = usePalette();
-  const look = useLook();
+  const colorMode = useColorMode();
   const { code } = useStrings();
   useEffect(() => startUp(), []);
-  useEffect(() => dressWindow(page, look, code), [page, look, code]);
+  useEffect(() => applyWindowTheme(page, colorMode, code), [page, colorMode, code]);
 
   return (
     <GestureHandlerRootView>
-      <StatusBar style={look === 'dark' ? 'light' : 'dark'} />
+      <StatusBar style={colorMode === 'dark' ? 'light' : 'dark'} />
       <Stack
         screenOptions={{
           headerShown: false,

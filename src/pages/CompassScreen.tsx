@@ -2,8 +2,8 @@
 import type { ReactElement } from 'react';
 
 import { CompassHint } from '@/components/compass/CompassHint';
-import { Rose } from '@/components/compass/Rose';
-import { Instrument } from '@/components/frame/Instrument';
+import { CompassFace } from '@/components/compass/CompassFace';
+import { GaugeLayout } from '@/components/frame/GaugeLayout';
 import { BigDistance } from '@/components/places/BigDistance';
 import { Destination } from '@/components/places/Destination';
 import { Label } from '@/components/ui/Label';
@@ -14,7 +14,12 @@ export function CompassScreen(): ReactElement {
   const { compass } = useStrings();
   const place = usePlace(useSetting('destinationId'));
   return (
-    <Instrument title={compass.title} face={(size) => <Rose place={place} size={size} />} aspect={1} hasArrow>
+    <GaugeLayout
+      title={compass.title}
+      face={(size) => <CompassFace place={place} size={size} />}
+      aspect={1}
+      hasArrow
+    >
       {place ? (
         <BigDistance place={place} isCentred />
       ) : (
@@ -24,6 +29,6 @@ export function CompassScreen(): ReactElement {
       )}
       <Destination />
       <CompassHint />
-    </Instrument>
+    </GaugeLayout>
   );
 }

@@ -4,16 +4,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ui/ActionButton';
-import { Blank } from '@/components/ui/Blank';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { usePalette, useStrings } from '@/hooks/usePreferences';
 
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   const { trouble, common } = useStrings();
   return (
     <View style={[styles.page, { backgroundColor: usePalette().page }]}>
-      <Blank icon="alert-circle-outline" title={trouble.crashTitle} hint={trouble.crashHint}>
+      <EmptyState icon="alert-circle-outline" title={trouble.crashTitle} hint={trouble.crashHint}>
         <ActionButton label={common.retry} emphasis="filled" onPress={retry} />
-      </Blank>
+      </EmptyState>
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { Screen } from '@/components/frame/Screen';
 import { ChecklistRow } from '@/components/settings/ChecklistRow';
 import { ManualOrder } from '@/components/settings/ManualOrder';
 import { type Surface, SURFACES } from '@/components/settings/surfaces';
-import { CENTRED } from '@/components/ui/Column';
+import { CENTRED } from '@/components/ui/ScrollColumn';
 import { Label } from '@/components/ui/Label';
 import { Options } from '@/components/ui/Options';
 import { Section } from '@/components/ui/Panel';
@@ -28,7 +28,7 @@ export function DisplayScreen(): ReactElement {
   const saved = usePlacesStore((state) => state.value);
   // One position for the whole visit, so that rows stay put while they are being ticked.
   const hasPosition = useHasPosition();
-  const from = useMemo(() => (hasPosition ? usePositionStore.getState().from : null), [hasPosition]);
+  const from = useMemo(() => (hasPosition ? usePositionStore.getState().origin : null), [hasPosition]);
   const places = useMemo(() => sortPlaces(saved, order, rank, from), [saved, order, rank, from]);
   const hint = places.length === 0 ? list.emptyTitle : surface === 'widget' && display.widgetHint;
 

@@ -7,7 +7,7 @@ import { Screen } from '@/components/frame/Screen';
 import { PlacesMap } from '@/components/map/PlacesMap';
 import type { MapProps } from '@/components/map/types';
 import { openPlace } from '@/components/places/openPlace';
-import { Busy } from '@/components/ui/Blank';
+import { Spinner } from '@/components/ui/EmptyState';
 import { Label } from '@/components/ui/Label';
 import { useIsReadingPlaces } from '@/hooks/usePlace';
 import { useStrings } from '@/hooks/usePreferences';
@@ -29,7 +29,7 @@ export function MapScreen(): ReactElement {
   const isReading = useIsReadingPlaces();
   return (
     <Screen title={map.title}>
-      {isReading ? <Busy /> : <PlacesMap places={places} actions={ACTIONS} />}
+      {isReading ? <Spinner /> : <PlacesMap places={places} actions={ACTIONS} />}
       <Label size="sm" tone="second" isCentred style={styles.hint}>
         {map.hint}
       </Label>

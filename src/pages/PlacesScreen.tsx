@@ -8,11 +8,11 @@ import { ParkBar } from '@/components/places/ParkBar';
 import { PlaceList } from '@/components/places/PlaceList';
 import { SpeedPanel } from '@/components/places/SpeedPanel';
 import { AccessNotice } from '@/components/position/AccessNotice';
-import { GlyphButton } from '@/components/ui/ActionButton';
-import { CENTRED, Column } from '@/components/ui/Column';
-import type { GlyphName } from '@/components/ui/Glyph';
+import { IconOnlyButton } from '@/components/ui/ActionButton';
+import { CENTRED, ScrollColumn } from '@/components/ui/ScrollColumn';
+import type { IconName } from '@/components/ui/Icon';
 import { useStrings } from '@/hooks/usePreferences';
-import { useRoom } from '@/hooks/useRoom';
+import { useLayout } from '@/hooks/useLayout';
 import { useScreenAwake } from '@/hooks/useScreenAwake';
 import { usePositionStore } from '@/stores/position';
 import { space } from '@/theme/metrics';
@@ -27,15 +27,15 @@ function AwakeWhileMoving(): null {
 
 export function PlacesScreen(): ReactElement {
   const strings = useStrings();
-  const { isWide, textScale } = useRoom();
-  const tools: [Href, GlyphName, string][] = [
+  const { isWide, textScale } = useLayout();
+  const tools: [Href, IconName, string][] = [
     ['/map', 'map-outline', strings.map.title],
     ['/compass', 'compass-outline', strings.compass.title],
     ['/speedometer', 'speedometer-outline', strings.speed.title],
     ['/settings', 'settings-outline', strings.settings.title],
   ];
   const toolbar = tools.map(([href, icon, label]) => (
-    <GlyphButton key={icon} icon={icon} label={label} onPress={() => router.navigate(href)} />
+    <IconOnlyButton key={icon} icon={icon} label={label} onPress={() => router.navigate(href)} />
   ));
   // With large text a fixed panel would leave no room for rows, so it scrolls with them.
   const isPanelInList = !isWide && textScale > 1.3;
@@ -46,9 +46,9 @@ export function PlacesScreen(): ReactElement {
       <View style={[styles.fill, isWide && styles.columns]}>
         {isWide && (
           <View style={styles.fill}>
-            <Column>
+            <ScrollColumn>
               <SpeedPanel />
-            </Column>
+            </ScrollColumn>
             <ParkBar />
           </View>
         )}

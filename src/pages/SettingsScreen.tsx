@@ -6,10 +6,10 @@ import { View } from 'react-native';
 import { Screen } from '@/components/frame/Screen';
 import { ModeOptions } from '@/components/places/ModeOptions';
 import { ModeSpeedField } from '@/components/settings/ModeSpeedField';
-import { Column } from '@/components/ui/Column';
+import { ScrollColumn } from '@/components/ui/ScrollColumn';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Options } from '@/components/ui/Options';
-import { Cluster, Section } from '@/components/ui/Panel';
+import { WrapRow, Section } from '@/components/ui/Panel';
 import { useStrings } from '@/hooks/usePreferences';
 import { changeSettings, useSettingsStore } from '@/stores/settings';
 import { APPEARANCES, LANGUAGE_CHOICES, TRAVEL_MODES, UNITS } from '@/types/settings';
@@ -21,7 +21,7 @@ export function SettingsScreen(): ReactElement {
   const { unit, appearance, language } = useSettingsStore((state) => state.value);
   return (
     <Screen title={settings.title}>
-      <Column>
+      <ScrollColumn>
         <Section title={settings.unit}>
           <Options
             label={settings.unit}
@@ -36,13 +36,13 @@ export function SettingsScreen(): ReactElement {
           <ModeOptions />
         </Section>
         <Section title={settings.speeds}>
-          <Cluster>
+          <WrapRow>
             {TRAVEL_MODES.map((mode) => (
               <View key={`${mode}-${unit}`} style={HALF}>
                 <ModeSpeedField mode={mode} unit={unit} />
               </View>
             ))}
-          </Cluster>
+          </WrapRow>
         </Section>
         <LinkRow
           label={display.title}
@@ -73,7 +73,7 @@ export function SettingsScreen(): ReactElement {
           icon="information-circle-outline"
           onPress={() => router.navigate('/about')}
         />
-      </Column>
+      </ScrollColumn>
     </Screen>
   );
 }

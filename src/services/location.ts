@@ -35,7 +35,7 @@ export const locationService: LocationService = {
     if (status === Location.PermissionStatus.UNDETERMINED) await Location.requestForegroundPermissionsAsync();
   },
 
-  async mendAccess(access) {
+  async resolveAccess(access) {
     const isAndroid = Platform.OS === 'android';
     if (access === 'off') {
       return isAndroid

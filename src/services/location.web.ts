@@ -14,7 +14,7 @@ export const locationService: LocationService = {
 
   // The browser asks when the watch starts.
   askAccess: async () => {},
-  mendAccess: null,
+  resolveAccess: null,
 
   async watch(onFix, onEnd) {
     const id = navigator.geolocation.watchPosition(

@@ -6,7 +6,7 @@ import type { Heading, Unsubscribe } from '@/types/position';
 import { chooseFacing, type FacingSource } from '@/utils/geo/facing';
 
 import { usePositionStore } from './position';
-import { createTurningAngle } from './turningAngle';
+import { createAnimatedAngle } from './animatedAngle';
 
 /** A phone with no sensor says nothing. A late event takes the verdict back. */
 const SENSOR_TIMEOUT_MS = 3000;
@@ -27,7 +27,7 @@ export const useFacingStore = create<FacingState>(() => ({
   needsCalibration: false,
 }));
 
-const facing = createTurningAngle(0);
+const facing = createAnimatedAngle(0);
 export const facingDegrees = facing.degrees;
 
 let heading: Heading | null = null;
@@ -38,7 +38,12 @@ let calibrationTimer: ReturnType<typeof setTimeout> | undefined;
 export function updateFacing(): void {
   const { trip, reading } = usePositionStore.getState();
   const previous = useFacingStore.getState().source;
-  const { source, degrees } = chooseFacing(previous, reading.speedMs, trip.shown?.courseDeg ?? null, heading);
+  const { source, degrees } = chooseFacing(
+    previous,
+    reading.speedMps,
+    trip.shown?.courseDeg ?? null,
+    heading,
+  );
   facing.turnTo(degrees);
   if (source !== previous) useFacingStore.setState({ source });
 }

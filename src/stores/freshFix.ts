@@ -3,7 +3,7 @@ import type { Fix } from '@/types/position';
 import { freshFix } from '@/utils/speed/signal';
 
 import { usePositionStore } from './position';
-import { nudgeReceiver } from './tracker';
+import { restartWatch } from './tracker';
 
 const WAIT_MS = 15_000;
 
@@ -13,7 +13,7 @@ export function currentFreshFix(): Fix | null {
 
 /** Null when none comes in time, or on abort. */
 export function awaitFreshFix(signal: AbortSignal): Promise<Fix | null> {
-  nudgeReceiver();
+  restartWatch();
   return new Promise((resolve) => {
     const finish = (): void => {
       clearTimeout(timer);

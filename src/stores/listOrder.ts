@@ -18,21 +18,21 @@ const LINGER_MS = 300;
 
 export const useListOrderStore = create<{ places: readonly Place[] }>(() => ({ places: [] }));
 
-type Grip = 'touch' | 'press' | 'drag';
+type HoldReason = 'touch' | 'press' | 'drag';
 
 /** Each hold on the order, with the timer that ends it once the finger has lifted. */
-const grips = new Map<Grip, ReturnType<typeof setTimeout> | undefined>();
-let basis: { saved: Place[]; order: Order; from: Point | null } | null = null;
+const holds = new Map<HoldReason, ReturnType<typeof setTimeout> | undefined>();
+let lastInputs: { saved: Place[]; order: Order; from: Point | null } | null = null;
 
 export function updateListOrder(): void {
   const saved = usePlacesStore.getState().value;
   const order = useSettingsStore.getState().value.mainSort;
-  const from = order === 'nearest' ? usePositionStore.getState().from : null;
-  const isSameList = basis?.saved === saved && basis.order === order;
-  if (isSameList && (basis?.from === from || grips.size > 0)) return;
+  const from = order === 'nearest' ? usePositionStore.getState().origin : null;
+  const isSameList = lastInputs?.saved === saved && lastInputs.order === order;
+  if (isSameList && (lastInputs?.from === from || holds.size > 0)) return;
 
   const current = useListOrderStore.getState().places;
-  const isShortMove = isSameList && from && basis?.from && distanceM(basis.from, from) < JUMP_M;
+  const isShortMove = isSameList && from && lastInputs?.from && distanceM(lastInputs.from, from) < JUMP_M;
   const places = isShortMove
     ? keepNearestFirst(current, from)
     : sortPlaces(
@@ -41,24 +41,24 @@ export function updateListOrder(): void {
         'manualOrder',
         from,
       );
-  basis = { saved, order, from };
+  lastInputs = { saved, order, from };
   if (places !== current) useListOrderStore.setState({ places });
 }
 
 /** Nothing moves under a finger. */
-export function holdOrder(grip: Grip): void {
-  clearTimeout(grips.get(grip));
-  grips.set(grip, undefined);
+export function holdOrder(reason: HoldReason): void {
+  clearTimeout(holds.get(reason));
+  holds.set(reason, undefined);
 }
 
-/** With no grip named, lets go of all. */
-export function releaseOrder(only?: Grip): void {
-  for (const [grip, timer] of grips) {
-    if (timer !== undefined || (only && grip !== only)) continue;
-    const letGo = (): void => {
-      grips.delete(grip);
+/** With no reason named, ends every hold. */
+export function releaseOrder(only?: HoldReason): void {
+  for (const [reason, timer] of holds) {
+    if (timer !== undefined || (only && reason !== only)) continue;
+    const release = (): void => {
+      holds.delete(reason);
       updateListOrder();
     };
-    grips.set(grip, setTimeout(letGo, LINGER_MS));
+    holds.set(reason, setTimeout(release, LINGER_MS));
   }
 }

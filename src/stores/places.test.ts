@@ -3,7 +3,7 @@ import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 
 import formatOne from '../../tests/fixtures/format-1.json';
 import { createFakeStorage, failing, wait } from '../../tests/support/fakeStorage';
-import { EIFFEL, LOUVRE, offset, place, scatter, sealed } from '../../tests/support/samples';
+import { EIFFEL, LOUVRE, offset, place, scatter, serialized } from '../../tests/support/samples';
 
 vi.mock('expo-localization', () => ({
   getLocales: () => [{ languageCode: 'en', regionCode: 'FR' }],
@@ -30,7 +30,7 @@ async function launch(storage, { isSecondTab = false } = {}) {
   vi.resetModules();
   vi.doMock('@react-native-async-storage/async-storage', () => ({ default: storage }));
   const store = await import('./places');
-  store.placesLedger.start();
+  store.placesJournal.start();
   await pass();
   return {
     ...store,
@@ -43,7 +43,7 @@ beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
 describe('with 20 places stored', () => {
-  const text = sealed(TWENTY);
+  const text = serialized(TWENTY);
   const aside = (storage) =>
     [...storage.items].filter(([key]) => key.includes('.damaged.')).map(([, kept]) => kept);
 
@@ -61,7 +61,7 @@ describe('with 20 places stored', () => {
 
     app = await launch(storage);
     storage.before = () => {};
-    await app.placesLedger.retry();
+    await app.placesJournal.retry();
     expect(app.state().fault).toBeNull();
     expect(storage.data(KEY)).toEqual([
       ...TWENTY,
@@ -90,7 +90,7 @@ describe('with 20 places stored', () => {
     expect(aside(storage)).toEqual([text.slice(0, -50)]);
   });
 
-  test.each([text.slice(0, 900), '', '\0\0\0', 'null', sealed({})])(
+  test.each([text.slice(0, 900), '', '\0\0\0', 'null', serialized({})])(
     'the spare copy mends damage %#',
     async (damaged) => {
       const storage = createFakeStorage({ [KEY]: damaged, [`${KEY}.spare`]: text });
@@ -104,7 +104,7 @@ describe('with 20 places stored', () => {
   });
 
   test('one bad record costs no other, and is kept', async () => {
-    const bad = sealed([{ ...place('Bad'), lat: 'north' }, null, ...TWENTY]);
+    const bad = serialized([{ ...place('Bad'), lat: 'north' }, null, ...TWENTY]);
     const storage = createFakeStorage({ [KEY]: bad });
     expect((await launch(storage)).state()).toMatchObject({ wasDamaged: true, value: TWENTY });
     expect(aside(storage)).toEqual([bad]);
@@ -118,7 +118,7 @@ describe('with 20 places stored', () => {
     expect(storage.items.get(KEY)).toBe(text.slice(0, -50));
   });
 
-  test.each([sealed(TWENTY, 2), sealed(TWENTY, 2).slice(0, 500)])(
+  test.each([serialized(TWENTY, 2), serialized(TWENTY, 2).slice(0, 500)])(
     'a newer version is left untouched %#',
     async (newer) => {
       const storage = createFakeStorage({ [KEY]: newer });
@@ -151,7 +151,7 @@ describe('with 20 places stored', () => {
 });
 
 test('a car spot that could not be read is not replaced unasked', async () => {
-  const storage = createFakeStorage({ [KEY]: sealed([place('Old car', EIFFEL, { isCar: true })]) });
+  const storage = createFakeStorage({ [KEY]: serialized([place('Old car', EIFFEL, { isCar: true })]) });
   storage.before = failing('read');
   const app = await launch(storage);
   app.parkCar(LOUVRE, 'New car');
@@ -182,7 +182,9 @@ test.each([
   ['1.8 MB', '🚗', 1500],
 ])('past %s a place is refused and nothing is lost', async (_, letter, count) => {
   const note = letter.repeat(200);
-  const storage = createFakeStorage({ [KEY]: sealed(scatter(count - 1).map((each) => ({ ...each, note }))) });
+  const storage = createFakeStorage({
+    [KEY]: serialized(scatter(count - 1).map((each) => ({ ...each, note }))),
+  });
   const app = await launch(storage);
   let added = 0;
   while (app.addPlace(given('More', note))) added += 1;
@@ -200,9 +202,9 @@ test('format 1 opens whole', async () => {
     Object.fromEntries(Object.entries(formatOne).map(([key, value]) => [key, JSON.stringify(value)])),
   );
   const app = await launch(storage);
-  const { settingsLedger, useSettingsStore } = await import('./settings');
+  const { settingsJournal, useSettingsStore } = await import('./settings');
   const { loadLastPosition } = await import('@/services/storage/lastPosition');
-  await settingsLedger.retry();
+  await settingsJournal.retry();
   const [home, cache, car] = formatOne[KEY].data;
   expect(app.state()).toEqual({
     value: [home, { ...cache, visitCount: 2 }, car],
@@ -214,8 +216,8 @@ test('format 1 opens whole', async () => {
   expect(await loadLastPosition()).toMatchObject({
     ...LOUVRE,
     accuracyM: 8,
-    speedMs: null,
-    at: Date.parse('2027-01-06T08:30:00Z'),
+    speedMps: null,
+    timeMs: Date.parse('2027-01-06T08:30:00Z'),
   });
 });
 
@@ -230,7 +232,7 @@ test('whatever is done and whatever fails, no confirmed save is lost and there a
       array(tuple(actions, nat()), { minLength: 10, maxLength: 25 }),
       faults,
       async (steps, luck) => {
-        const storage = createFakeStorage({ [KEY]: sealed(scatter(3)) });
+        const storage = createFakeStorage({ [KEY]: serialized(scatter(3)) });
         let calls = 0;
         storage.before = () => {
           const fate = luck[(calls += 1) % luck.length];

@@ -1,21 +1,21 @@
 /** The saved places. An action that returns false was refused for lack of room and changed nothing. */
 import { PLACES_KEY } from '@/services/storage/keys';
-import type { Place, PlaceChange, PlaceDetails, RankField, Spot } from '@/types/place';
+import type { Place, PlaceChange, PlaceDetails, RankField, PlaceLocation } from '@/types/place';
 import type { Point } from '@/types/position';
 import { hasRoom, placesCodec } from '@/utils/stored/placesCodec';
 
 import { createStoredStore } from './storedStore';
 
-export const [usePlacesStore, placesLedger] = createStoredStore(PLACES_KEY, placesCodec);
+export const [usePlacesStore, placesJournal] = createStoredStore(PLACES_KEY, placesCodec);
 
 function commitIfRoom(change: PlaceChange): boolean {
   const places = usePlacesStore.getState().value;
   const fits = hasRoom(places, placesCodec.apply(places, change));
-  if (fits) placesLedger.commit(change);
+  if (fits) placesJournal.commit(change);
   return fits;
 }
 
-function newPlace(given: Spot & PlaceDetails, isCar: boolean): Place {
+function newPlace(given: PlaceLocation & PlaceDetails, isCar: boolean): Place {
   const now = new Date().toISOString();
   return {
     id: `${Date.now().toString(36)}-${Math.random().toString(36).slice(2, 10)}`,
@@ -30,7 +30,7 @@ function newPlace(given: Spot & PlaceDetails, isCar: boolean): Place {
   };
 }
 
-export function addPlace(given: Spot & PlaceDetails): boolean {
+export function addPlace(given: PlaceLocation & PlaceDetails): boolean {
   return commitIfRoom({ kind: 'add', place: newPlace(given, false), replaces: null });
 }
 
@@ -51,21 +51,21 @@ export function parkCar({ lat, lon }: Point, name: string): boolean {
   return commitIfRoom({ kind: 'add', place, replaces: old?.id ?? null });
 }
 
-export function editPlace(id: string, fields: Partial<Spot & PlaceDetails>): boolean {
+export function editPlace(id: string, fields: Partial<PlaceLocation & PlaceDetails>): boolean {
   return commitIfRoom({ kind: 'edit', id, fields: { ...fields, updatedAt: new Date().toISOString() } });
 }
 
 export function removePlace(id: string): void {
-  placesLedger.commit({ kind: 'remove', id });
+  placesJournal.commit({ kind: 'remove', id });
 }
 
 export function countVisit(id: string): void {
   const place = usePlacesStore.getState().value.find((candidate) => candidate.id === id);
   if (!place) return;
   const fields = { visitCount: place.visitCount + 1, lastVisitedAt: new Date().toISOString() };
-  placesLedger.commit({ kind: 'edit', id, fields });
+  placesJournal.commit({ kind: 'edit', id, fields });
 }
 
 export function rankPlaces(field: RankField, ordered: readonly Place[]): void {
-  placesLedger.commit({ kind: 'rank', field, ids: ordered.map(({ id }) => id) });
+  placesJournal.commit({ kind: 'rank', field, ids: ordered.map(({ id }) => id) });
 }

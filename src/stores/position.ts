@@ -4,14 +4,7 @@ import { create } from 'zustand';
 import { vibrateOnce } from '@/services/vibration';
 import type { Access, Fix } from '@/types/position';
 import { type Signal, signalOf } from '@/utils/speed/signal';
-import {
-  clearFigures,
-  NEW_TRIP,
-  type Reading,
-  readTrip,
-  restoreFigures,
-  type Trip,
-} from '@/utils/speed/trip';
+import { clearStats, NEW_TRIP, type Reading, readTrip, restoreStats, type Trip } from '@/utils/speed/trip';
 import { advanceWarning, NO_WARNING, type Warning } from '@/utils/speed/warning';
 
 import { useSettingsStore } from './settings';
@@ -22,7 +15,7 @@ export interface PositionState {
   trip: Trip;
   now: number;
   /** What distances are measured from. */
-  from: Fix | null;
+  origin: Fix | null;
   reading: Reading;
   signal: Signal;
   warning: Warning;
@@ -38,11 +31,11 @@ function derive(access: Access | null, trip: Trip, { warning, movedAt }: Memory,
     access,
     trip,
     now,
-    from: access === null || access === 'denied' ? null : trip.position,
+    origin: access === null || access === 'denied' ? null : trip.position,
     reading,
     signal: signalOf(trip, now),
-    warning: advanceWarning(warning, reading.speedMs, useSettingsStore.getState().value),
-    movedAt: reading.speedMs ? now : movedAt,
+    warning: advanceWarning(warning, reading.speedMps, useSettingsStore.getState().value),
+    movedAt: reading.speedMps ? now : movedAt,
   };
 }
 
@@ -62,8 +55,8 @@ export function updateTrip(
 }
 
 /** Clears the session's figures and returns the way to undo that. */
-export function resetFigures(): () => void {
-  const { trip, cleared } = clearFigures(usePositionStore.getState().trip, Date.now());
+export function resetStats(): () => void {
+  const { trip, cleared } = clearStats(usePositionStore.getState().trip, Date.now());
   updateTrip(() => trip);
-  return () => updateTrip((current) => restoreFigures(current, cleared));
+  return () => updateTrip((current) => restoreStats(current, cleared));
 }

@@ -26,16 +26,16 @@ export function pruneRoads(roads: ReadonlyMap<string, Road> = useRoadsStore.getS
 
 /** Asks the routing service. When it has no answer, the place has no estimate. */
 export async function fetchRoad({ id, lat, lon }: Place): Promise<void> {
-  const { from } = usePositionStore.getState();
-  if (!from) return;
-  const leg = await routeEstimate(from, { lat, lon }).catch(() => null);
+  const { origin } = usePositionStore.getState();
+  if (!origin) return;
+  const leg = await routeEstimate(origin, { lat, lon }).catch(() => null);
   const roads = new Map(useRoadsStore.getState().roads);
   if (leg) {
     const estimate = {
       ...leg,
       placeId: id,
-      fromLat: from.lat,
-      fromLon: from.lon,
+      fromLat: origin.lat,
+      fromLon: origin.lon,
       fetchedAt: new Date().toISOString(),
     };
     roads.set(id, { estimate, to: { lat, lon } });

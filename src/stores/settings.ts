@@ -5,9 +5,9 @@ import { settingsCodec } from '@/utils/stored/settingsCodec';
 import { useLocaleStore } from './locale';
 import { createStoredStore } from './storedStore';
 
-export const [useSettingsStore, settingsLedger] = createStoredStore(
+export const [useSettingsStore, settingsJournal] = createStoredStore(
   SETTINGS_KEY,
   settingsCodec(useLocaleStore.getState().region),
 );
 
-export const changeSettings = settingsLedger.commit;
+export const changeSettings = settingsJournal.commit;

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 
 import { loadLastPosition, saveLastPosition } from '@/services/storage/lastPosition';
 import type { Fix, Unsubscribe } from '@/types/position';
-import { recall } from '@/utils/speed/trip';
+import { applyCachedFix } from '@/utils/speed/trip';
 
 import { updateTrip, usePositionStore } from './position';
 
@@ -43,7 +43,7 @@ export function startSnapshots(): Unsubscribe {
     .then((fix) => {
       useSnapshotStore.setState({ fix, isLoaded: true });
       const isDenied = usePositionStore.getState().access === 'denied';
-      updateTrip((trip) => (fix && !isDenied ? recall(trip, fix) : trip));
+      updateTrip((trip) => (fix && !isDenied ? applyCachedFix(trip, fix) : trip));
     });
 
   return usePositionStore.subscribe(({ access, now }, previous) => {

@@ -5,10 +5,10 @@ import type { Unsubscribe } from '@/types/position';
 import { updateFacing } from './facing';
 import { updateListOrder } from './listOrder';
 import { refreshLocale } from './locale';
-import { placesLedger, usePlacesStore } from './places';
+import { placesJournal, usePlacesStore } from './places';
 import { updateTrip, usePositionStore } from './position';
 import { pruneRoads } from './roads';
-import { settingsLedger, useSettingsStore } from './settings';
+import { settingsJournal, useSettingsStore } from './settings';
 import { saveSnapshot, startSnapshots } from './snapshot';
 import { setTracking } from './tracker';
 import { startWidgetFeed } from './widgetFeed';
@@ -27,8 +27,8 @@ export function startUp(): Unsubscribe {
       updateFacing();
     }),
     startWidgetFeed(),
-    settingsLedger.start(),
-    placesLedger.start(),
+    settingsJournal.start(),
+    placesJournal.start(),
     startSnapshots(),
     watchForeground((isInFront) => {
       if (isInFront) refreshLocale();

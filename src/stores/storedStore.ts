@@ -1,18 +1,18 @@
 /** A zustand store whose value is written through to the device. */
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 
-import { type Ledger, type LedgerState, openLedger } from '@/services/storage/ledger';
+import { type Journal, type JournalState, openJournal } from '@/services/storage/journal';
 import type { Codec } from '@/types/storage';
 
 export function createStoredStore<Value, Change>(
   key: string,
   codec: Codec<Value, Change>,
-): [UseBoundStore<StoreApi<LedgerState<Value>>>, Ledger<Change>] {
-  const store = create<LedgerState<Value>>(() => ({
+): [UseBoundStore<StoreApi<JournalState<Value>>>, Journal<Change>] {
+  const store = create<JournalState<Value>>(() => ({
     value: codec.empty,
     isLoaded: false,
     fault: null,
     wasDamaged: false,
   }));
-  return [store, openLedger(key, codec, store.setState)];
+  return [store, openJournal(key, codec, store.setState)];
 }

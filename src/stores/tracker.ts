@@ -14,7 +14,7 @@ import { updateTrip, usePositionStore } from './position';
 const RESTART_AFTER_MS = 30_000;
 const TICK_MS = 1000;
 
-const aligning = new Mutex();
+const syncLock = new Mutex();
 let stopWatch: Unsubscribe | null = null;
 let lastHeard = 0;
 let lastChecked: number | null = null;
@@ -28,14 +28,14 @@ function scheduleTick(): void {
   clearTimeout(tickTimer);
   if (!isInFront()) return;
   const { trip, reading, now } = usePositionStore.getState();
-  const expiresInMs = trip.shown && reading.speedMs !== null ? trip.shown.until + 1 - now : TICK_MS;
+  const expiresInMs = trip.shown && reading.speedMps !== null ? trip.shown.until + 1 - now : TICK_MS;
   tickTimer = setTimeout(() => {
     updateTrip();
     scheduleTick();
     const since = (moment: number): number => Math.abs(Date.now() - moment);
     // In silence, check whether access has changed; `lastChecked` is null while the first prompt is up.
     if (lastChecked === null || Math.min(since(lastHeard), since(lastChecked)) < SIGNAL_LOST_MS) return;
-    void align(since(lastHeard) >= RESTART_AFTER_MS ? 'restart' : 'keep');
+    void syncWatchers(since(lastHeard) >= RESTART_AFTER_MS ? 'restart' : 'keep');
   }, expiresInMs);
 }
 
@@ -47,9 +47,9 @@ function onFix(raw: RawFix): void {
 }
 
 /** `stop` leaves the restart to a later tick, so that a watch which keeps failing does not spin. */
-function align(watch: 'keep' | 'restart' | 'stop'): Promise<void> {
+function syncWatchers(watch: 'keep' | 'restart' | 'stop'): Promise<void> {
   lastChecked = Date.now();
-  return aligning.runExclusive(async () => {
+  return syncLock.runExclusive(async () => {
     const known = usePositionStore.getState().access;
     const access = isInFront() ? await locationService.readAccess().catch(() => known) : known;
     const isAllowed = access === 'granted' || access === 'approximate';
@@ -67,7 +67,7 @@ function align(watch: 'keep' | 'restart' | 'stop'): Promise<void> {
     }
     if (isWanted && !stopWatch && watch !== 'stop') {
       lastHeard = Date.now();
-      stopWatch = await locationService.watch(onFix, () => void align('stop')).catch(() => null);
+      stopWatch = await locationService.watch(onFix, () => void syncWatchers('stop')).catch(() => null);
     }
     await setCompassRunning(isWanted);
   });
@@ -79,17 +79,17 @@ export function setTracking(inFront: boolean): void {
   scheduleTick();
   // Only the first time: a prompt sends an Android app to the background and back, so it would loop.
   if (inFront) firstAsk ??= locationService.askAccess().catch(() => {});
-  void firstAsk?.then(() => align('keep'));
+  void firstAsk?.then(() => syncWatchers('keep'));
 }
 
 /** Asks a quiet receiver for a new fix. A browser on a desk gives just one for each watch. */
-export function nudgeReceiver(): void {
-  void align('restart');
+export function restartWatch(): void {
+  void syncWatchers('restart');
 }
 
-export const canMendAccess = locationService.mendAccess !== null;
+export const canResolveAccess = locationService.resolveAccess !== null;
 
-export async function mendAccess(): Promise<void> {
-  await locationService.mendAccess?.(usePositionStore.getState().access ?? 'denied').catch(() => {});
-  await align('keep');
+export async function resolveAccess(): Promise<void> {
+  await locationService.resolveAccess?.(usePositionStore.getState().access ?? 'denied').catch(() => {});
+  await syncWatchers('keep');
 }

@@ -8,7 +8,7 @@ export interface LocationService {
   /** Prompts, if the user has not answered yet. */
   askAccess: () => Promise<void>;
   /** Takes the user to where access can be mended. Null where the app cannot. */
-  mendAccess: ((access: Access) => Promise<void>) | null;
+  resolveAccess: ((access: Access) => Promise<void>) | null;
   /** `onEnd` means that this watch will give no more fixes. */
   watch: (onFix: (fix: RawFix) => void, onEnd: () => void) => Promise<Unsubscribe>;
 }

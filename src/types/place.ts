@@ -8,7 +8,7 @@ export const PLACE_SOURCES = ['address', 'coords', 'current', 'map'] as const;
 export type PlaceSource = (typeof PLACE_SOURCES)[number];
 
 /** Where a place is, and how the user gave that position. */
-export interface Spot extends Point {
+export interface PlaceLocation extends Point {
   source: PlaceSource;
   address: string | null;
 }
@@ -22,7 +22,7 @@ export interface PlaceDetails {
   showOnWidget: boolean;
 }
 
-export interface Place extends Spot, PlaceDetails {
+export interface Place extends PlaceLocation, PlaceDetails {
   id: string;
   isCar: boolean;
   manualOrder: number;

@@ -17,12 +17,12 @@ export interface RawFix {
   };
 }
 
-/** A cleaned fix. Null means unknown. `at` is when it was taken, in epoch ms on the device's clock. */
+/** A cleaned fix. Null means unknown. `timeMs` is when it was taken, in epoch ms on the device's clock. */
 export interface Fix extends Point {
   accuracyM: number | null;
-  speedMs: number | null;
+  speedMps: number | null;
   courseDeg: number | null;
-  at: number;
+  timeMs: number;
 }
 
 /** The stored last position. An `accuracyM` of 0 means unknown. */

@@ -12,7 +12,7 @@ import type { WidgetContent } from './content';
 import { widgetName } from './identity.json';
 import { storedWidgetContent } from './storedContent';
 
-function bothLooks(content: WidgetContent): WidgetRepresentation {
+function bothColorModes(content: WidgetContent): WidgetRepresentation {
   return {
     light: <AndroidLayout content={content} palette={PALETTES.light} />,
     dark: <AndroidLayout content={content} palette={PALETTES.dark} />,
@@ -20,13 +20,13 @@ function bothLooks(content: WidgetContent): WidgetRepresentation {
 }
 
 export function redraw(content: WidgetContent): Promise<void> {
-  return requestWidgetUpdate({ widgetName, renderWidget: () => bothLooks(content) });
+  return requestWidgetUpdate({ widgetName, renderWidget: () => bothColorModes(content) });
 }
 
 export function answerSystemRefreshes(): void {
   registerWidgetTaskHandler(async ({ renderWidget }) => {
     // When storage cannot be read, the widget keeps its last picture.
     const content = await storedWidgetContent().catch(() => null);
-    if (content) renderWidget(bothLooks(content));
+    if (content) renderWidget(bothColorModes(content));
   });
 }

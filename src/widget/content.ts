@@ -6,7 +6,7 @@ import type { Fix } from '@/types/position';
 import type { Settings } from '@/types/settings';
 import { formatDateTime } from '@/utils/format/time';
 import { sortPlaces } from '@/utils/places/order';
-import { locate } from '@/utils/places/sighting';
+import { distanceAndBearing } from '@/utils/places/metrics';
 
 import { scheme } from './identity.json';
 
@@ -40,11 +40,11 @@ export function widgetContent(
   return {
     title: strings.list.title,
     asOf: snapshot
-      ? strings.widget.asOf(formatDateTime(snapshot.at, now, locale.is24Hour, strings.time))
+      ? strings.widget.asOf(formatDateTime(snapshot.timeMs, now, locale.is24Hour, strings.time))
       : strings.widget.noPosition,
     link: `${scheme}:///`,
     rows: first.map((place) => {
-      const { distance, direction } = locate(place, snapshot, settings.unit, strings);
+      const { distance, direction } = distanceAndBearing(place, snapshot, settings.unit, strings);
       return {
         name: place.name,
         distance,

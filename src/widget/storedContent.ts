@@ -3,7 +3,7 @@ import { readLocale } from '@/services/locale';
 import { locationService } from '@/services/location';
 import { PLACES_KEY, SETTINGS_KEY } from '@/services/storage/keys';
 import { loadLastPosition } from '@/services/storage/lastPosition';
-import { peek } from '@/services/storage/ledger';
+import { readWithChanges } from '@/services/storage/journal';
 import { placesCodec } from '@/utils/stored/placesCodec';
 import { settingsCodec } from '@/utils/stored/settingsCodec';
 
@@ -12,8 +12,8 @@ import { type WidgetContent, widgetContent } from './content';
 export async function storedWidgetContent(): Promise<WidgetContent> {
   const locale = readLocale();
   const [places, settings, snapshot, access] = await Promise.all([
-    peek(PLACES_KEY, placesCodec),
-    peek(SETTINGS_KEY, settingsCodec(locale.region)),
+    readWithChanges(PLACES_KEY, placesCodec),
+    readWithChanges(SETTINGS_KEY, settingsCodec(locale.region)),
     loadLastPosition(),
     // Permission can be withdrawn while the app is closed. Asking starts no sensor.
     locationService.readAccess().catch(() => null),

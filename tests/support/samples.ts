@@ -48,7 +48,7 @@ export function scatter(count: number, seed = 1, radiusM = 50_000): Place[] {
   });
 }
 
-export const sealed = (data: unknown, version = 1) => JSON.stringify({ version, data });
+export const serialized = (data: unknown, version = 1) => JSON.stringify({ version, data });
 
 export interface Saved {
   places?: Place[];
@@ -61,9 +61,9 @@ export interface Saved {
 /** Format 1 storage. The unit is km unless the settings say otherwise. */
 export function storageOf({ places, settings, position, raw }: Saved): Record<string, string> {
   return {
-    'ddf.settings': sealed({ unit: 'km', ...settings }),
-    ...(places && { 'ddf.places': sealed(places) }),
-    ...(position && { 'ddf.position': sealed(position) }),
+    'ddf.settings': serialized({ unit: 'km', ...settings }),
+    ...(places && { 'ddf.places': serialized(places) }),
+    ...(position && { 'ddf.position': serialized(position) }),
     ...raw,
   };
 }

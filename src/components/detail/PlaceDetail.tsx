@@ -12,10 +12,10 @@ import { formatPoint } from '@/utils/format/coordinates';
 
 import { AccessNotice } from '../position/AccessNotice';
 import { ActionButton } from '../ui/ActionButton';
-import { BottomBar, Column } from '../ui/Column';
-import { Cluster, GROW } from '../ui/Panel';
+import { BottomBar, ScrollColumn } from '../ui/ScrollColumn';
+import { WrapRow, GROW } from '../ui/Panel';
 import { DetailFacts } from './DetailFacts';
-import { DetailFigures } from './DetailFigures';
+import { DetailMetrics } from './DetailMetrics';
 import { RoadButton } from './RoadButton';
 
 export function PlaceDetail({ place }: { place: Place }): ReactElement {
@@ -49,10 +49,10 @@ export function PlaceDetail({ place }: { place: Place }): ReactElement {
 
   return (
     <>
-      <Column>
+      <ScrollColumn>
         <AccessNotice />
-        <DetailFigures place={place} />
-        <Cluster>
+        <DetailMetrics place={place} />
+        <WrapRow>
           <ActionButton
             label={detail.edit}
             icon="create-outline"
@@ -67,9 +67,9 @@ export function PlaceDetail({ place }: { place: Place }): ReactElement {
             style={GROW}
           />
           <RoadButton place={place} />
-        </Cluster>
+        </WrapRow>
         <DetailFacts place={place} isCopied={isCopied} onCopy={copy} />
-      </Column>
+      </ScrollColumn>
       <BottomBar>
         <ActionButton
           label={detail.navigate}

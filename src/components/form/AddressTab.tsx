@@ -3,20 +3,20 @@ import type { ReactElement } from 'react';
 
 import { useAddressSearch } from '@/hooks/useAddressSearch';
 import { useStrings } from '@/hooks/usePreferences';
-import { mendAccess } from '@/stores/tracker';
+import { resolveAccess } from '@/stores/tracker';
 
 import { ActionButton } from '../ui/ActionButton';
-import { Field, Problem } from '../ui/Field';
+import { Field, ErrorText } from '../ui/Field';
 import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Panel';
-import { TickRow } from '../ui/TickRow';
+import { CheckRow } from '../ui/CheckRow';
 import type { FormPartProps } from './types';
 
 export function AddressTab({ form: { draft, change }, hasTried }: FormPartProps): ReactElement {
   const { form } = useStrings();
   const { search, start, clear } = useAddressSearch();
   const run = (): Promise<void> => start(draft.query);
-  const allow = { label: form.allow, onPress: () => mendAccess().then(run) };
+  const allow = { label: form.allow, onPress: () => resolveAccess().then(run) };
 
   return (
     <>
@@ -48,15 +48,15 @@ export function AddressTab({ form: { draft, change }, hasTried }: FormPartProps)
           action={search.failure === 'permission' ? allow : undefined}
         />
       )}
-      {search.state === 'found' && search.matches.length === 0 && <Problem>{form.noMatches}</Problem>}
+      {search.state === 'found' && search.matches.length === 0 && <ErrorText>{form.noMatches}</ErrorText>}
       {search.state === 'found' && search.matches.length > 0 && (
         <Section title={form.matches}>
           {search.matches.map(({ label, lat, lon }, index) => (
-            <TickRow
+            <CheckRow
               key={index}
               kind="radio"
               label={label}
-              isTicked={draft.address?.lat === lat && draft.address.lon === lon}
+              isChecked={draft.address?.lat === lat && draft.address.lon === lon}
               onPress={() => change({ address: { lat, lon, source: 'address', address: label } })}
             />
           ))}

@@ -1,7 +1,7 @@
 /** Takes the position where the user stands. */
 import { type ReactElement, useState } from 'react';
 
-import { useFixTaker } from '@/hooks/useFixTaker';
+import { usePositionCapture } from '@/hooks/usePositionCapture';
 import { useSetting, useStrings } from '@/hooks/usePreferences';
 import { ask } from '@/stores/question';
 import { formatShort } from '@/utils/format/distance';
@@ -9,14 +9,14 @@ import { formatShort } from '@/utils/format/distance';
 import { AccessNotice } from '../position/AccessNotice';
 import { AwaitingFix } from '../position/AwaitingFix';
 import { ActionButton } from '../ui/ActionButton';
-import { Problem } from '../ui/Field';
+import { ErrorText } from '../ui/Field';
 import { Label } from '../ui/Label';
 import type { FormPartProps } from './types';
 
 export function CurrentTab({ form: { draft, change }, hasTried }: FormPartProps): ReactElement {
   const { form, fix: words, common } = useStrings();
   const unit = useSetting('unit');
-  const { isWaiting, take, cancel } = useFixTaker();
+  const { isWaiting, take, cancel } = usePositionCapture();
   const [note, setNote] = useState<{ text: string; isPoor: boolean } | null>(null);
 
   async function takePosition(): Promise<void> {
@@ -53,7 +53,7 @@ export function CurrentTab({ form: { draft, change }, hasTried }: FormPartProps)
           {note.text}
         </Label>
       )}
-      {hasTried && !draft.current && <Problem>{form.needFix}</Problem>}
+      {hasTried && !draft.current && <ErrorText>{form.needFix}</ErrorText>}
     </>
   );
 }

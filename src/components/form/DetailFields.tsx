@@ -10,7 +10,7 @@ import { CATEGORY_ICONS } from '../places/icons';
 import { Field } from '../ui/Field';
 import { Options } from '../ui/Options';
 import { Section } from '../ui/Panel';
-import { TickRow } from '../ui/TickRow';
+import { CheckRow } from '../ui/CheckRow';
 import type { FormPartProps } from './types';
 
 interface DetailFieldsProps extends FormPartProps {
@@ -63,10 +63,10 @@ export function DetailFields({
       </Section>
       <View>
         {(['showOnMain', 'showOnWidget'] as const).map((flag) => (
-          <TickRow
+          <CheckRow
             key={flag}
             label={form[flag]}
-            isTicked={draft[flag]}
+            isChecked={draft[flag]}
             onPress={() => change({ [flag]: !draft[flag] })}
           />
         ))}

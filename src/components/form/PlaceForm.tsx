@@ -5,21 +5,21 @@ import type { ScrollView, TextInput } from 'react-native';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { FORM_TABS, type FormStart, usePlaceForm } from '@/hooks/usePlaceForm';
 import { useStrings } from '@/hooks/usePreferences';
-import { useRefusal } from '@/hooks/useRefusal';
+import { useListFullAlert } from '@/hooks/useListFullAlert';
 import { addPlace, editPlace, removePlace, usePlacesStore } from '@/stores/places';
 import { ask } from '@/stores/question';
 import type { Place } from '@/types/place';
 import { nameProblem } from '@/utils/places/details';
 
 import { ActionButton } from '../ui/ActionButton';
-import { BottomBar, Column } from '../ui/Column';
+import { BottomBar, ScrollColumn } from '../ui/ScrollColumn';
 import { Options } from '../ui/Options';
 import { GROW } from '../ui/Panel';
 import { AddressTab } from './AddressTab';
 import { CoordinatesTab } from './CoordinatesTab';
 import { CurrentTab } from './CurrentTab';
 import { DetailFields } from './DetailFields';
-import { SpotPreview } from './SpotPreview';
+import { LocationPreview } from './LocationPreview';
 
 const TABS = { address: AddressTab, coords: CoordinatesTab, current: CurrentTab };
 const TAB_IDS = { address: 'tab-address', coords: 'tab-coordinates', current: 'tab-current' };
@@ -28,7 +28,7 @@ export function PlaceForm(start: FormStart): ReactElement {
   const { form: words, common } = useStrings();
   const form = usePlaceForm(start);
   const leave = useLeaveGuard(form.isDirty);
-  const refuse = useRefusal();
+  const alertListFull = useListFullAlert();
   const [hasTried, setTried] = useState(false);
   const isSaved = useRef(false);
   const scroller = useRef<ScrollView>(null);
@@ -50,7 +50,7 @@ export function PlaceForm(start: FormStart): ReactElement {
     const existing = usePlacesStore.getState().value.find(({ id }) => id === place?.id);
     isSaved.current = existing ? editPlace(existing.id, form.result) : addPlace(form.result);
     if (isSaved.current) leave();
-    else refuse();
+    else alertListFull();
   }
 
   async function remove({ id, name }: Place): Promise<void> {
@@ -67,7 +67,7 @@ export function PlaceForm(start: FormStart): ReactElement {
 
   return (
     <>
-      <Column ref={scroller}>
+      <ScrollColumn ref={scroller}>
         <Options
           isTabs
           label={words.how}
@@ -79,9 +79,9 @@ export function PlaceForm(start: FormStart): ReactElement {
           onChoose={form.setTab}
         />
         <Tab form={form} hasTried={hasTried} />
-        {form.spot && <SpotPreview spot={form.spot} />}
+        {form.spot && <LocationPreview spot={form.spot} />}
         <DetailFields form={form} hasTried={hasTried} nameRef={nameRef} noteRef={noteRef} />
-      </Column>
+      </ScrollColumn>
       <BottomBar>
         {place && (
           <ActionButton

@@ -8,7 +8,7 @@ import { usePalette, useStrings } from '@/hooks/usePreferences';
 import { locationService } from '@/services/location';
 import { BAR_TEXT_GROWTH, space, TOUCH } from '@/theme/metrics';
 
-import { GlyphButton } from '../ui/ActionButton';
+import { IconOnlyButton } from '../ui/ActionButton';
 import { Label } from '../ui/Label';
 import { PageBody } from './PageBody';
 import { StorageNotice } from './StorageNotice';
@@ -32,7 +32,7 @@ export function Screen({ title, toolbar, isBare, children }: ScreenProps): React
   const { common } = useStrings();
   const insets = useSafeAreaInsets();
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
-  const back = <GlyphButton label={common.back} icon="arrow-back" onPress={goBack} />;
+  const back = <IconOnlyButton label={common.back} icon="arrow-back" onPress={goBack} />;
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: page }]}>

@@ -3,17 +3,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useStrings } from '@/hooks/usePreferences';
-import { placesLedger, usePlacesStore } from '@/stores/places';
-import { settingsLedger, useSettingsStore } from '@/stores/settings';
+import { placesJournal, usePlacesStore } from '@/stores/places';
+import { settingsJournal, useSettingsStore } from '@/stores/settings';
 import { saveSnapshot, useSnapshotStore } from '@/stores/snapshot';
 import { space } from '@/theme/metrics';
 
-import { CENTRED } from '../ui/Column';
+import { CENTRED } from '../ui/ScrollColumn';
 import { Notice } from '../ui/Notice';
 
 function retryAll(): void {
-  void placesLedger.retry();
-  void settingsLedger.retry();
+  void placesJournal.retry();
+  void settingsJournal.retry();
   saveSnapshot();
 }
 

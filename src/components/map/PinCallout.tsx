@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useStrings } from '@/hooks/usePreferences';
-import { useRoom } from '@/hooks/useRoom';
+import { useLayout } from '@/hooks/useLayout';
 import { space } from '@/theme/metrics';
 import type { Place } from '@/types/place';
 import { type Frame, frameAround } from '@/utils/geo/frame';
@@ -26,7 +26,7 @@ const ROW_HEIGHT = 56;
 
 export function PinCallout({ places, isAtTop, onOpen, onZoom }: PinCalloutProps): ReactElement {
   const { map } = useStrings();
-  const { textScale } = useRoom();
+  const { textScale } = useLayout();
   return (
     <Panel testID="map-callout" style={[styles.callout, isAtTop ? styles.top : styles.bottom]}>
       <View style={{ height: Math.min(places.length, 2.5) * ROW_HEIGHT * textScale, flexShrink: 1 }}>

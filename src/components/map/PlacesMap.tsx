@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
 
-import { useLook } from '@/hooks/usePreferences';
+import { useColorMode } from '@/hooks/usePreferences';
 import { canShowMapTiles } from '@/services/appInfo';
 import { useAppStore } from '@/stores/app';
 import { usePositionStore } from '@/stores/position';
@@ -14,7 +14,7 @@ import type { MapProps } from './types';
 import { useStartingFrame } from './useStartingFrame';
 
 function TileMap({ places, actions }: MapProps): ReactElement {
-  const look = useLook();
+  const colorMode = useColorMode();
   const { lat, lon, latSpan, lonSpan } = useStartingFrame(places);
   // A region must stop at the poles, and on Android one of a full turn has no width.
   const latitudeDelta = Math.min(latSpan, 2 * (90 - Math.abs(lat)));
@@ -27,11 +27,11 @@ function TileMap({ places, actions }: MapProps): ReactElement {
   return (
     <MapView
       // The region is read only at creation. A map that the user can move keeps its own.
-      key={isStill || places.length === 0 ? `${lat},${lon},${look}` : look}
+      key={isStill || places.length === 0 ? `${lat},${lon},${colorMode}` : colorMode}
       testID="tile-map"
       style={styles.map}
       initialRegion={{ latitude: lat, longitude: lon, latitudeDelta, longitudeDelta }}
-      userInterfaceStyle={look}
+      userInterfaceStyle={colorMode}
       showsUserLocation={isAllowed && isInFront && !isStill}
       toolbarEnabled={false}
       liteMode={isStill}

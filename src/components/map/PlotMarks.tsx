@@ -10,9 +10,9 @@ import type { Pixel, Projection } from '@/utils/geo/frame';
 import type { Pin } from '@/utils/geo/pins';
 
 import { CATEGORY_ICONS } from '../places/icons';
-import { Glyph } from '../ui/Glyph';
+import { Icon } from '../ui/Icon';
 import { Label } from '../ui/Label';
-import { Touch } from '../ui/Touch';
+import { Touchable } from '../ui/Touchable';
 
 function centredOn({ x, y }: Pixel): StyleProp<ViewStyle> {
   return [styles.target, { left: x - TOUCH / 2, top: y - TOUCH / 2 }];
@@ -32,7 +32,7 @@ export function PlotPin({ pin, onPress }: { pin: Pin; onPress?: () => void }): R
         { backgroundColor: isCar ? palette.caution : palette.accent },
       ]}
     >
-      <Glyph name={isCar ? 'car' : CATEGORY_ICONS[category]} tone="page" size={18} />
+      <Icon name={isCar ? 'car' : CATEGORY_ICONS[category]} tone="page" size={18} />
       {places.length > 1 && (
         <View style={[styles.more, { backgroundColor: palette.ink }]}>
           <Label size="xs" weight="700" tone="page" allowFontScaling={false} numberOfLines={1}>
@@ -44,14 +44,14 @@ export function PlotPin({ pin, onPress }: { pin: Pin; onPress?: () => void }): R
   );
   if (!onPress) return <View style={position}>{head}</View>;
   return (
-    <Touch
+    <Touchable
       testID={isCar ? 'car-pin' : 'map-pin'}
       aria-label={places.length > 1 ? map.cluster(name, places.length - 1) : name}
       onPress={onPress}
       style={position}
     >
       {head}
-    </Touch>
+    </Touchable>
   );
 }
 
@@ -60,7 +60,7 @@ export function UserDot({ projection }: { projection: Projection }): ReactElemen
   const { good, faint } = usePalette();
   const { map } = useStrings();
   const color = usePositionStore((state) => (state.signal === 'old' ? faint : good));
-  const pixel = usePositionStore(useShallow(({ from }) => from && projection.toPixel(from)));
+  const pixel = usePositionStore(useShallow(({ origin }) => origin && projection.toPixel(origin)));
   return (
     pixel && (
       <View

@@ -6,9 +6,9 @@ import type { Place } from '@/types/place';
 import { type Frame, frameAround } from '@/utils/geo/frame';
 
 export function useStartingFrame(places: readonly Place[]): Frame {
-  const framesUser = usePositionStore((state) => places.length === 0 && state.from !== null);
+  const framesUser = usePositionStore((state) => places.length === 0 && state.origin !== null);
   return useMemo(() => {
-    const { from } = usePositionStore.getState();
-    return frameAround(framesUser && from ? [from] : places);
+    const { origin } = usePositionStore.getState();
+    return frameAround(framesUser && origin ? [origin] : places);
   }, [places, framesUser]);
 }

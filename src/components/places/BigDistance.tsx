@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useSetting } from '@/hooks/usePreferences';
-import { useSighting } from '@/hooks/useSighting';
+import { usePlaceMetrics } from '@/hooks/usePlaceMetrics';
 import type { Place } from '@/types/place';
 import { formatExact } from '@/utils/format/distance';
 
@@ -11,7 +11,7 @@ import { Label } from '../ui/Label';
 
 export function BigDistance({ place, isCentred }: { place: Place; isCentred?: boolean }): ReactElement {
   const unit = useSetting('unit');
-  const { distance, exact, isOld } = useSighting(place, ({ distance, metres, isOld }) => ({
+  const { distance, exact, isOld } = usePlaceMetrics(place, ({ distance, metres, isOld }) => ({
     distance,
     exact: metres === null ? null : formatExact(metres, unit),
     isOld,

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { usePlace } from '@/hooks/usePlace';
 import { useSetting, useStrings } from '@/hooks/usePreferences';
-import { useRoom } from '@/hooks/useRoom';
+import { useLayout } from '@/hooks/useLayout';
 import { usePlacesStore } from '@/stores/places';
 import { usePositionStore } from '@/stores/position';
 import { changeSettings } from '@/stores/settings';
@@ -15,20 +15,20 @@ import { ActionButton } from '../ui/ActionButton';
 import { LinkRow } from '../ui/LinkRow';
 import { Dialog } from '../ui/Overlay';
 import { GROW } from '../ui/Panel';
-import { TickRow } from '../ui/TickRow';
+import { CheckRow } from '../ui/CheckRow';
 import { PlaceRow } from './PlaceRow';
 
 const CHOICE_HEIGHT = 56;
 
 function DestinationPicker({ onClose }: { onClose: () => void }): ReactElement {
   const { destination, common } = useStrings();
-  const { textScale } = useRoom();
+  const { textScale } = useLayout();
   const chosenId = useSetting('destinationId');
   const order = useSetting('mainSort');
   // Ordered once, so that nothing moves while the user is choosing.
   const [choices] = useState(() => [
     { id: null, name: destination.none },
-    ...sortPlaces(usePlacesStore.getState().value, order, 'manualOrder', usePositionStore.getState().from),
+    ...sortPlaces(usePlacesStore.getState().value, order, 'manualOrder', usePositionStore.getState().origin),
   ]);
 
   const list = (
@@ -36,10 +36,10 @@ function DestinationPicker({ onClose }: { onClose: () => void }): ReactElement {
       <FlashList
         data={choices}
         renderItem={({ item }) => (
-          <TickRow
+          <CheckRow
             kind="radio"
             label={item.name}
-            isTicked={item.id === chosenId}
+            isChecked={item.id === chosenId}
             style={{ minHeight: CHOICE_HEIGHT }}
             onPress={() => {
               changeSettings({ destinationId: item.id });

@@ -5,13 +5,13 @@ import { useIsReadingPlaces } from '@/hooks/usePlace';
 import { useStrings } from '@/hooks/usePreferences';
 import { usePlacesStore } from '@/stores/places';
 
-import { DeadEnd } from '../frame/DeadEnd';
-import { Busy } from '../ui/Blank';
+import { NotFoundMessage } from '../frame/NotFoundMessage';
+import { Spinner } from '../ui/EmptyState';
 
 export function MissingPlace(): ReactElement | null {
   const { detail } = useStrings();
   const isLoaded = usePlacesStore((state) => state.isLoaded);
   const isReading = useIsReadingPlaces();
-  if (isLoaded) return <DeadEnd title={detail.goneTitle} hint={detail.goneHint} />;
-  return isReading ? <Busy /> : null;
+  if (isLoaded) return <NotFoundMessage title={detail.goneTitle} hint={detail.goneHint} />;
+  return isReading ? <Spinner /> : null;
 }

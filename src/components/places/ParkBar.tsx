@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { useParking } from '@/hooks/useParking';
 import { useStrings } from '@/hooks/usePreferences';
-import { useRoom } from '@/hooks/useRoom';
+import { useLayout } from '@/hooks/useLayout';
 import { findCar, usePlacesStore } from '@/stores/places';
 import { space } from '@/theme/metrics';
 
 import { AwaitingFix } from '../position/AwaitingFix';
-import { ActionButton, GlyphButton } from '../ui/ActionButton';
-import { BottomBar } from '../ui/Column';
+import { ActionButton, IconOnlyButton } from '../ui/ActionButton';
+import { BottomBar } from '../ui/ScrollColumn';
 import { GROW } from '../ui/Panel';
 import { openPlace } from './openPlace';
 
@@ -20,7 +20,7 @@ export function ParkBar(): ReactElement {
   const carId = usePlacesStore((state) => findCar(state.value)?.id);
   const isEmpty = usePlacesStore((state) => state.isLoaded && state.value.length === 0);
   const { isWaiting, park, cancel, hasJustParked } = useParking();
-  const hasIcons = useRoom().column >= 320;
+  const hasIcons = useLayout().column >= 320;
   const add = { label: list.add, testID: 'add-place', onPress: () => router.navigate('/place/new') };
 
   if (isWaiting) {
@@ -53,7 +53,7 @@ export function ParkBar(): ReactElement {
         {isEmpty ? (
           <ActionButton {...add} isLarge icon="add" emphasis="tinted" style={GROW} />
         ) : (
-          <GlyphButton {...add} icon="add" isRound />
+          <IconOnlyButton {...add} icon="add" isRound />
         )}
       </View>
     </BottomBar>

@@ -13,9 +13,9 @@ import { holdOrder, releaseOrder, useListOrderStore } from '@/stores/listOrder';
 import { space } from '@/theme/metrics';
 
 import { NorthUpNote } from '../position/NorthUpNote';
-import { CENTRED } from '../ui/Column';
+import { CENTRED } from '../ui/ScrollColumn';
 import { SectionLabel } from '../ui/Label';
-import { NoRows } from './NoRows';
+import { EmptyList } from './EmptyList';
 import { openPlace } from './openPlace';
 import { PlaceRow } from './PlaceRow';
 
@@ -69,7 +69,7 @@ export function PlaceList({ above }: { above?: ReactNode }): ReactElement {
         renderItem={renderSlot}
         keyExtractor={String}
         ListHeaderComponent={header}
-        ListEmptyComponent={NoRows}
+        ListEmptyComponent={EmptyList}
         maintainVisibleContentPosition={NOT_ANCHORED}
         onScrollBeginDrag={() => holdOrder('drag')}
         onScrollEndDrag={() => releaseOrder('drag')}

@@ -3,19 +3,19 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { usePalette, useStrings } from '@/hooks/usePreferences';
-import { useRoom } from '@/hooks/useRoom';
-import { useSighting } from '@/hooks/useSighting';
+import { useLayout } from '@/hooks/useLayout';
+import { usePlaceMetrics } from '@/hooks/usePlaceMetrics';
 import { corner, space } from '@/theme/metrics';
 import type { Place } from '@/types/place';
 
-import { Arrow } from '../position/Pointer';
-import { Glyph } from '../ui/Glyph';
+import { Arrow } from '../position/RotatingView';
+import { Icon } from '../ui/Icon';
 import { Label } from '../ui/Label';
 import { usePanelStyle } from '../ui/Panel';
-import { Touch, type TouchProps } from '../ui/Touch';
+import { Touchable, type TouchableProps } from '../ui/Touchable';
 import { CATEGORY_ICONS } from './icons';
 
-interface PlaceRowProps extends TouchProps {
+interface PlaceRowProps extends TouchableProps {
   place: Place;
 }
 
@@ -28,8 +28,8 @@ export function PlaceRow({ place, style, ...touch }: PlaceRowProps): ReactElemen
   const { list } = strings;
   const { tint } = usePalette();
   const panel = usePanelStyle();
-  const { column, textScale } = useRoom();
-  const { distance, direction, eta, arrival, hasArrow, isOld, way, parked } = useSighting(
+  const { column, textScale } = useLayout();
+  const { distance, direction, eta, arrival, hasArrow, isOld, way, parked } = usePlaceMetrics(
     place,
     // Text alone: the raw figures change on every fix.
     ({ metres, bearing, journey, ...text }) => text,
@@ -50,7 +50,7 @@ export function PlaceRow({ place, style, ...touch }: PlaceRowProps): ReactElemen
   const isStacked = column < ONE_LINE_FROM;
 
   return (
-    <Touch
+    <Touchable
       testID="place-row"
       // Voice control in a browser needs the name to be the visible text.
       aria-label={Platform.OS === 'web' ? undefined : sentence}
@@ -59,7 +59,7 @@ export function PlaceRow({ place, style, ...touch }: PlaceRowProps): ReactElemen
     >
       {column >= TILE_FROM && (
         <View style={[styles.tile, { backgroundColor: tint }]}>
-          <Glyph name={CATEGORY_ICONS[place.category]} tone="accent" />
+          <Icon name={CATEGORY_ICONS[place.category]} tone="accent" />
         </View>
       )}
       <View style={!isStacked && styles.words}>
@@ -103,7 +103,7 @@ export function PlaceRow({ place, style, ...touch }: PlaceRowProps): ReactElemen
           </Label>
         </View>
       </View>
-    </Touch>
+    </Touchable>
   );
 }
 

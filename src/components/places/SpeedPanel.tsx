@@ -9,7 +9,7 @@ import { SPEED_LABEL } from '@/utils/format/speed';
 
 import { GpsBadge } from '../position/GpsBadge';
 import { speedSentence } from '../speedometer/speedSentence';
-import { Glyph } from '../ui/Glyph';
+import { Icon } from '../ui/Icon';
 import { Label } from '../ui/Label';
 import { Panel } from '../ui/Panel';
 import { ModeOptions } from './ModeOptions';
@@ -17,7 +17,7 @@ import { ModeOptions } from './ModeOptions';
 function LiveSpeed(): ReactElement {
   const strings = useStrings();
   const unit = useSetting('unit');
-  const speed = useSpeedText('speedMs');
+  const speed = useSpeedText('speedMps');
   const isOver = useIsOverLimit();
   return (
     <View accessible role="img" aria-label={speedSentence(speed, unit, isOver, strings)} style={styles.speed}>
@@ -25,7 +25,7 @@ function LiveSpeed(): ReactElement {
         {speed}
       </Label>
       <Label tone="second">{SPEED_LABEL[unit]}</Label>
-      {isOver && <Glyph name="warning" tone="danger" />}
+      {isOver && <Icon name="warning" tone="danger" />}
     </View>
   );
 }

@@ -2,9 +2,9 @@
 import type { Category } from '@/types/place';
 import type { TravelMode } from '@/types/settings';
 
-import type { GlyphName } from '../ui/Glyph';
+import type { IconName } from '../ui/Icon';
 
-export const CATEGORY_ICONS: Record<Category, GlyphName> = {
+export const CATEGORY_ICONS: Record<Category, IconName> = {
   home: 'home-outline',
   work: 'briefcase-outline',
   car: 'car-outline',
@@ -15,7 +15,7 @@ export const CATEGORY_ICONS: Record<Category, GlyphName> = {
   other: 'star-outline',
 };
 
-export const MODE_ICONS: Record<TravelMode, GlyphName> = {
+export const MODE_ICONS: Record<TravelMode, IconName> = {
   car: 'car-outline',
   bike: 'bicycle-outline',
   hike: 'trail-sign-outline',

@@ -1,9 +1,9 @@
-/** Says why there is no good position, when the user can mend that. */
+/** Says why there is no good position, when the user can fix that. */
 import type { ReactElement } from 'react';
 
 import { useStrings } from '@/hooks/usePreferences';
 import { usePositionStore } from '@/stores/position';
-import { canMendAccess, mendAccess } from '@/stores/tracker';
+import { canResolveAccess, resolveAccess } from '@/stores/tracker';
 
 import { Notice } from '../ui/Notice';
 
@@ -11,11 +11,11 @@ export function AccessNotice(): ReactElement | null {
   const words = useStrings().access;
   const access = usePositionStore((state) => state.access);
   if (access === null || access === 'granted') return null;
-  return canMendAccess ? (
+  return canResolveAccess ? (
     <Notice
       testID="access-notice"
       text={words[access]}
-      action={{ label: words.mend[access], onPress: mendAccess }}
+      action={{ label: words.remedies[access], onPress: resolveAccess }}
     />
   ) : (
     <Notice testID="access-notice" text={`${words[access]} ${words.inBrowser}`} />

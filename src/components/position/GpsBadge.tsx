@@ -15,15 +15,16 @@ import { formatAge } from '@/utils/format/time';
 import { Label } from '../ui/Label';
 
 function describe(
-  { access, from, signal, now }: PositionState,
+  { access, origin, signal, now }: PositionState,
   unit: Unit,
   { gps, time }: Strings,
 ): [string, Tone] {
-  if (!from) return access === 'denied' || access === 'off' ? [gps.none, 'danger'] : [gps.waiting, 'second'];
+  if (!origin)
+    return access === 'denied' || access === 'off' ? [gps.none, 'danger'] : [gps.waiting, 'second'];
   if (signal === 'waiting') return [gps.waiting, 'second'];
   if (signal === 'lost') return [gps.lost, 'danger'];
-  if (signal === 'old') return [gps.old(formatAge(now - from.at, time)), 'caution'];
-  const accuracy = from.accuracyM === null ? '' : ` ±${formatShort(Math.max(1, from.accuracyM), unit)}`;
+  if (signal === 'old') return [gps.old(formatAge(now - origin.timeMs, time)), 'caution'];
+  const accuracy = origin.accuracyM === null ? '' : ` ±${formatShort(Math.max(1, origin.accuracyM), unit)}`;
   return [gps[signal] + accuracy, signal === 'good' ? 'good' : 'caution'];
 }
 

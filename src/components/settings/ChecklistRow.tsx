@@ -2,12 +2,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useRefusal } from '@/hooks/useRefusal';
+import { useListFullAlert } from '@/hooks/useListFullAlert';
 import { editPlace } from '@/stores/places';
 import type { Place } from '@/types/place';
 
 import { Panel } from '../ui/Panel';
-import { TickRow } from '../ui/TickRow';
+import { CheckRow } from '../ui/CheckRow';
 import { type Surface, SURFACES } from './surfaces';
 
 interface ChecklistRowProps {
@@ -18,13 +18,13 @@ interface ChecklistRowProps {
 
 export function ChecklistRow({ place, surface, children }: ChecklistRowProps): ReactElement {
   const { flag } = SURFACES[surface];
-  const refuse = useRefusal();
+  const alertListFull = useListFullAlert();
   return (
     <Panel testID="checklist-row" style={styles.row}>
-      <TickRow
+      <CheckRow
         label={place.name}
-        isTicked={place[flag]}
-        onPress={() => editPlace(place.id, { [flag]: !place[flag] }) || refuse()}
+        isChecked={place[flag]}
+        onPress={() => editPlace(place.id, { [flag]: !place[flag] }) || alertListFull()}
         style={styles.tick}
       />
       {children}

@@ -9,9 +9,9 @@ import { rankPlaces } from '@/stores/places';
 import { space, TOUCH } from '@/theme/metrics';
 import type { Place } from '@/types/place';
 
-import { GlyphButton } from '../ui/ActionButton';
-import { CENTRED } from '../ui/Column';
-import { Glyph } from '../ui/Glyph';
+import { IconOnlyButton } from '../ui/ActionButton';
+import { CENTRED } from '../ui/ScrollColumn';
+import { Icon } from '../ui/Icon';
 import { Label } from '../ui/Label';
 import { ChecklistRow } from './ChecklistRow';
 import { type Surface, SURFACES } from './surfaces';
@@ -43,7 +43,7 @@ export function ManualOrder({ places, surface, header }: ManualOrderProps): Reac
     const at = first + index;
     return (
       <ChecklistRow place={item} surface={surface}>
-        <GlyphButton
+        <IconOnlyButton
           label={display.top(item.name)}
           icon="arrow-up-outline"
           disabled={at === 0}
@@ -64,7 +64,7 @@ export function ManualOrder({ places, surface, header }: ManualOrderProps): Reac
             }
             style={styles.handle}
           >
-            <Glyph name="reorder-three-outline" size={28} />
+            <Icon name="reorder-three-outline" size={28} />
           </View>
         </Sortable.Handle>
       </ChecklistRow>
@@ -76,7 +76,7 @@ export function ManualOrder({ places, surface, header }: ManualOrderProps): Reac
       {header}
       {places.length > PAGE_SIZE && (
         <View style={styles.pager}>
-          <GlyphButton
+          <IconOnlyButton
             label={display.earlier}
             icon="chevron-back"
             disabled={first === 0}
@@ -85,7 +85,7 @@ export function ManualOrder({ places, surface, header }: ManualOrderProps): Reac
           <Label size="sm" tone="second">
             {display.page(first + 1, first + page.length, places.length)}
           </Label>
-          <GlyphButton
+          <IconOnlyButton
             label={display.later}
             icon="chevron-forward"
             disabled={first + PAGE_SIZE >= places.length}

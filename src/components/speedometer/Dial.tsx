@@ -6,7 +6,7 @@ import { usePalette, useSetting, useStrings } from '@/hooks/usePreferences';
 import { useIsOverLimit, useSpeedText } from '@/hooks/useSpeedText';
 import { SPEED_LABEL } from '@/utils/format/speed';
 
-import { Glyph } from '../ui/Glyph';
+import { Icon } from '../ui/Icon';
 import { DialFace } from './DialFace';
 import { Digits } from './Digits';
 import { speedSentence } from './speedSentence';
@@ -18,7 +18,7 @@ function Readout({ size }: { size: number }): ReactElement {
   const palette = usePalette();
   const strings = useStrings();
   const unit = useSetting('unit');
-  const speed = useSpeedText('speedMs');
+  const speed = useSpeedText('speedMps');
   const isOver = useIsOverLimit();
   return (
     <View
@@ -43,7 +43,7 @@ function Readout({ size }: { size: number }): ReactElement {
       </Text>
       {isOver && (
         <View testID="speed-over" style={[styles.warning, { top: size * 0.2 }]}>
-          <Glyph name="warning" tone="danger" size={size * 0.11} />
+          <Icon name="warning" tone="danger" size={size * 0.11} />
         </View>
       )}
     </View>

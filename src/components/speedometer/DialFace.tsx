@@ -35,7 +35,7 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 function SpeedArc({ top }: { top: number }): ReactElement {
   const palette = usePalette();
   const isOver = useIsOverLimit();
-  const share = (Number(useSpeedText('speedMs')) || 0) / top;
+  const share = (Number(useSpeedText('speedMps')) || 0) / top;
   const shown = useSharedValue(share);
   useEffect(() => shown.set(withTiming(share, EASE)), [shown, share]);
   const animatedProps = useAnimatedProps(() => ({
@@ -55,7 +55,7 @@ function SpeedArc({ top }: { top: number }): ReactElement {
 
 export function DialFace({ size }: { size: number }): ReactElement {
   const palette = usePalette();
-  const maximum = Number(useSpeedText('maxMs'));
+  const maximum = Number(useSpeedText('maxMps'));
   const limit = useSettingsStore((state) => shownLimit(state.value));
   const top = dialTop(maximum, useSetting('unit'), useSetting('travelMode'));
   const [inner, outer] = [spot(maximum / top, RADIUS - 3.6), spot(maximum / top, RADIUS + 3.6)];

@@ -13,7 +13,7 @@ import { Digits } from './Digits';
 export function MirrorView({ onClose }: { onClose: () => void }): ReactElement {
   const { speed } = useStrings();
   const { width, height } = useWindowDimensions();
-  const text = useSpeedText('speedMs');
+  const text = useSpeedText('speedMps');
   const isOver = useIsOverLimit();
   return (
     <Overlay title={speed.mirror} onClose={onClose}>

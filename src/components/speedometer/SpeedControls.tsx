@@ -3,13 +3,13 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useStrings } from '@/hooks/usePreferences';
-import { useRoom } from '@/hooks/useRoom';
-import { resetFigures } from '@/stores/position';
+import { useLayout } from '@/hooks/useLayout';
+import { resetStats } from '@/stores/position';
 import { useSettingsStore } from '@/stores/settings';
 import { shownLimit } from '@/utils/speed/warning';
 
 import { ActionButton } from '../ui/ActionButton';
-import { Cluster, GROW } from '../ui/Panel';
+import { WrapRow, GROW } from '../ui/Panel';
 import { MirrorView } from './MirrorView';
 import { WarningDialog } from './WarningDialog';
 
@@ -17,7 +17,7 @@ const UNDO_FOR_MS = 8000;
 
 export function SpeedControls(): ReactElement {
   const { speed } = useStrings();
-  const hasIcons = useRoom().column >= 370;
+  const hasIcons = useLayout().column >= 370;
   const limit = useSettingsStore((state) => shownLimit(state.value));
   const [open, setOpen] = useState<'warning' | 'mirror' | null>(null);
   // A list, so that Undo brings everything back after a double tap on Reset.
@@ -36,7 +36,7 @@ export function SpeedControls(): ReactElement {
   }
 
   return (
-    <Cluster>
+    <WrapRow>
       {undos.length > 0 && (
         <ActionButton
           label={speed.undo}
@@ -50,7 +50,7 @@ export function SpeedControls(): ReactElement {
         label={speed.reset}
         icon={hasIcons ? 'refresh-outline' : undefined}
         testID="speed-reset"
-        onPress={() => setUndos([...undos, resetFigures()])}
+        onPress={() => setUndos([...undos, resetStats()])}
         style={GROW}
       />
       <ActionButton
@@ -68,7 +68,7 @@ export function SpeedControls(): ReactElement {
       />
       {open === 'warning' && <WarningDialog onClose={close} />}
       {open === 'mirror' && <MirrorView onClose={close} />}
-    </Cluster>
+    </WrapRow>
   );
 }
 

@@ -11,7 +11,7 @@ import { shownLimit } from '@/utils/speed/warning';
 import { ActionButton } from '../ui/ActionButton';
 import { Label } from '../ui/Label';
 import { Dialog } from '../ui/Overlay';
-import { Cluster, GROW } from '../ui/Panel';
+import { WrapRow, GROW } from '../ui/Panel';
 
 const STEPS = [-10, -1, 1, 10];
 const HIGHEST = 400;
@@ -58,7 +58,7 @@ export function WarningDialog({ onClose }: { onClose: () => void }): ReactElemen
         </Label>
         <Label tone="second">{SPEED_LABEL[unit]}</Label>
       </View>
-      <Cluster>
+      <WrapRow>
         {STEPS.map((step) => (
           <ActionButton
             key={step}
@@ -69,7 +69,7 @@ export function WarningDialog({ onClose }: { onClose: () => void }): ReactElemen
             style={GROW}
           />
         ))}
-      </Cluster>
+      </WrapRow>
     </Dialog>
   );
 }

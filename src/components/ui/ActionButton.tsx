@@ -6,9 +6,9 @@ import { usePalette } from '@/hooks/usePreferences';
 import { BAR_TEXT_GROWTH, corner, space } from '@/theme/metrics';
 import type { Palette, Tone } from '@/theme/palette';
 
-import { Glyph, type GlyphName } from './Glyph';
+import { Icon, type IconName } from './Icon';
 import { Label } from './Label';
-import { Touch, type TouchProps } from './Touch';
+import { Touchable, type TouchableProps } from './Touchable';
 
 type Emphasis = 'filled' | 'plain' | 'tinted' | 'destructive';
 
@@ -19,9 +19,9 @@ const COLOURS: Record<Emphasis, [keyof Palette, Tone]> = {
   destructive: ['danger', 'page'],
 };
 
-interface ActionButtonProps extends TouchProps {
+interface ActionButtonProps extends TouchableProps {
   label: string;
-  icon?: GlyphName;
+  icon?: IconName;
   emphasis?: Emphasis;
   /** The form for the list's bar. */
   isLarge?: boolean;
@@ -38,12 +38,12 @@ export function ActionButton({
   const [surface, tone] = COLOURS[emphasis];
   const backgroundColor = usePalette()[surface];
   return (
-    <Touch
+    <Touchable
       aria-label={label}
       style={[styles.button, isLarge && styles.large, { backgroundColor }, style]}
       {...rest}
     >
-      {icon && <Glyph name={icon} tone={tone} size={isLarge ? 22 : 18} />}
+      {icon && <Icon name={icon} tone={tone} size={isLarge ? 22 : 18} />}
       <Label
         size={isLarge && emphasis === 'filled' ? 'lg' : 'sm'}
         tone={tone}
@@ -54,27 +54,27 @@ export function ActionButton({
       >
         {label}
       </Label>
-    </Touch>
+    </Touchable>
   );
 }
 
-interface GlyphButtonProps extends TouchProps {
+interface IconOnlyButtonProps extends TouchableProps {
   label: string;
-  icon: GlyphName;
+  icon: IconName;
   /** The round, tinted form. */
   isRound?: boolean;
 }
 
-export function GlyphButton({ label, icon, isRound, style, ...rest }: GlyphButtonProps): ReactElement {
+export function IconOnlyButton({ label, icon, isRound, style, ...rest }: IconOnlyButtonProps): ReactElement {
   const backgroundColor = usePalette().tint;
   return (
-    <Touch
+    <Touchable
       aria-label={label}
-      style={[styles.glyph, isRound && [styles.round, { backgroundColor }], style]}
+      style={[styles.icon, isRound && [styles.round, { backgroundColor }], style]}
       {...rest}
     >
-      <Glyph name={icon} size={isRound ? 28 : 24} tone={isRound ? 'accent' : 'second'} />
-    </Touch>
+      <Icon name={icon} size={isRound ? 28 : 24} tone={isRound ? 'accent' : 'second'} />
+    </Touchable>
   );
 }
 
@@ -90,6 +90,6 @@ const styles = StyleSheet.create({
   },
   large: { minHeight: 56 },
   label: { flexShrink: 1 },
-  glyph: { alignItems: 'center', justifyContent: 'center' },
+  icon: { alignItems: 'center', justifyContent: 'center' },
   round: { width: 56, height: 56, borderRadius: corner.pill },
 });

@@ -2,7 +2,7 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
-import { useLook, usePalette } from '@/hooks/usePreferences';
+import { useColorMode, usePalette } from '@/hooks/usePreferences';
 import { corner, space, TOUCH, typeScale } from '@/theme/metrics';
 import { BROWSER_TEXT_SCALE } from '@/theme/font';
 
@@ -16,7 +16,7 @@ interface FieldProps extends TextInputProps {
 
 export function Field({ label, error, ...rest }: FieldProps): ReactElement {
   const palette = usePalette();
-  const keyboardAppearance = useLook();
+  const keyboardAppearance = useColorMode();
   const colours = {
     color: palette.ink,
     backgroundColor: palette.card,
@@ -34,12 +34,12 @@ export function Field({ label, error, ...rest }: FieldProps): ReactElement {
         style={[styles.input, colours, rest.multiline && styles.multiline]}
         {...rest}
       />
-      {error && <Problem>{error}</Problem>}
+      {error && <ErrorText>{error}</ErrorText>}
     </View>
   );
 }
 
-export function Problem({ children }: { children: string }): ReactElement {
+export function ErrorText({ children }: { children: string }): ReactElement {
   return (
     <Label size="sm" tone="danger" role="alert">
       {children}

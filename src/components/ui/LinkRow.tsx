@@ -2,26 +2,26 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Glyph, type GlyphName } from './Glyph';
+import { Icon, type IconName } from './Icon';
 import { Label } from './Label';
 import { usePanelStyle } from './Panel';
-import { Touch } from './Touch';
+import { Touchable } from './Touchable';
 
 interface LinkRowProps {
   label: string;
-  icon: GlyphName;
+  icon: IconName;
   onPress: () => void;
 }
 
 export function LinkRow({ label, icon, onPress }: LinkRowProps): ReactElement {
   return (
-    <Touch aria-label={label} onPress={onPress} style={[usePanelStyle(), styles.row]}>
-      <Glyph name={icon} tone="accent" />
+    <Touchable aria-label={label} onPress={onPress} style={[usePanelStyle(), styles.row]}>
+      <Icon name={icon} tone="accent" />
       <Label weight="500" style={styles.label}>
         {label}
       </Label>
-      <Glyph name="chevron-forward" />
-    </Touch>
+      <Icon name="chevron-forward" />
+    </Touchable>
   );
 }
 

@@ -6,7 +6,7 @@ import { usePalette } from '@/hooks/usePreferences';
 import { space } from '@/theme/metrics';
 
 import { ActionButton } from './ActionButton';
-import { Glyph } from './Glyph';
+import { Icon } from './Icon';
 import { Label } from './Label';
 import { Panel } from './Panel';
 
@@ -21,7 +21,7 @@ export function Notice({ text, action, testID }: NoticeProps): ReactElement {
   return (
     <Panel testID={testID} style={[styles.notice, { borderColor }]}>
       <View style={styles.message}>
-        <Glyph name="warning-outline" tone="caution" />
+        <Icon name="warning-outline" tone="caution" />
         <Label size="sm" role="alert" style={styles.text}>
           {text}
         </Label>

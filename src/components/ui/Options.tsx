@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '@/hooks/usePreferences';
-import { useRoom } from '@/hooks/useRoom';
+import { useLayout } from '@/hooks/useLayout';
 import { corner, space } from '@/theme/metrics';
 
-import { Glyph, type GlyphName } from './Glyph';
+import { Icon, type IconName } from './Icon';
 import { Label } from './Label';
-import { Touch } from './Touch';
+import { Touchable } from './Touchable';
 
 interface OptionsProps<Value extends string> {
   label: string;
@@ -16,7 +16,7 @@ interface OptionsProps<Value extends string> {
   names: Record<Value, string>;
   chosen: Value;
   onChoose: (value: Value) => void;
-  icons?: Record<Value, GlyphName>;
+  icons?: Record<Value, IconName>;
   testIDs?: Record<Value, string>;
   /** The width that the longest name needs at the normal text size. */
   minWidth?: number;
@@ -26,7 +26,7 @@ interface OptionsProps<Value extends string> {
 export function Options<Value extends string>(props: OptionsProps<Value>): ReactElement {
   const { label, values, names, chosen, onChoose, icons, testIDs, minWidth = 60, isTabs } = props;
   const palette = usePalette();
-  const width = useRoom().column - 2 * space.md;
+  const width = useLayout().column - 2 * space.md;
   // Only counts that fill each line, so that the widths stay equal.
   const columns = [4, 3, 2].find((count) => values.length % count === 0 && count * minWidth <= width) ?? 1;
   const isStacked = width / columns < 88;
@@ -37,7 +37,7 @@ export function Options<Value extends string>(props: OptionsProps<Value>): React
         const isChosen = value === chosen;
         const tone = isChosen ? 'accent' : 'second';
         return (
-          <Touch
+          <Touchable
             key={value}
             {...(isTabs
               ? { role: 'tab', 'aria-selected': isChosen }
@@ -55,11 +55,11 @@ export function Options<Value extends string>(props: OptionsProps<Value>): React
               },
             ]}
           >
-            {icons && <Glyph name={icons[value]} size={18} tone={tone} />}
+            {icons && <Icon name={icons[value]} size={18} tone={tone} />}
             <Label size="sm" weight="600" tone={tone} isCentred style={styles.name}>
               {names[value]}
             </Label>
-          </Touch>
+          </Touchable>
         );
       })}
     </View>

@@ -8,7 +8,7 @@ import { corner, space } from '@/theme/metrics';
 import { SCRIM } from '@/theme/palette';
 
 import { Label } from './Label';
-import { Cluster } from './Panel';
+import { WrapRow } from './Panel';
 
 const ORIENTATIONS: ModalProps['supportedOrientations'] = ['portrait', 'portrait-upside-down', 'landscape'];
 
@@ -53,7 +53,7 @@ export function Dialog({ title, onClose, buttons, list, children }: DialogProps)
             {children}
           </ScrollView>
           {list}
-          <Cluster>{buttons}</Cluster>
+          <WrapRow>{buttons}</WrapRow>
         </View>
       </View>
     </Overlay>

@@ -26,11 +26,11 @@ export function Section({ title, children }: { title: string; children: ReactNod
 }
 
 /** Side by side while they fit, then on further lines. */
-export function Cluster({ style, ...rest }: ViewProps): ReactElement {
+export function WrapRow({ style, ...rest }: ViewProps): ReactElement {
   return <View style={[styles.cluster, style]} {...rest} />;
 }
 
-/** For a child of `Cluster` that shares the spare width. */
+/** For a child of `WrapRow` that shares the spare width. */
 export const GROW: ViewStyle = { flexGrow: 1, flexShrink: 1 };
 
 const styles = StyleSheet.create({

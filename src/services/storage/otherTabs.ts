@@ -5,6 +5,6 @@ export function onOutsideWrite(_key: string, _listener: () => void): Unsubscribe
   return () => {};
 }
 
-export async function takeTurn(_key: string, work: () => Promise<boolean>): Promise<void> {
+export async function withTabLock(_key: string, work: () => Promise<boolean>): Promise<void> {
   await work();
 }

@@ -14,7 +14,7 @@ export function onOutsideWrite(key: string, listener: () => void): Unsubscribe {
 }
 
 /** Runs `work` while no other tab does. If it says that it wrote, the turn lasts until that has spread. */
-export async function takeTurn(key: string, work: () => Promise<boolean>): Promise<void> {
+export async function withTabLock(key: string, work: () => Promise<boolean>): Promise<void> {
   const turn = async (): Promise<void> => {
     if (await work()) await new Promise((resolve) => setTimeout(resolve, SPREAD_MS));
   };

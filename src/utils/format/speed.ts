@@ -8,8 +8,8 @@ export const UNKNOWN = '--';
 
 export const SPEED_LABEL: Record<Unit, string> = { km: 'km/h', mi: 'mph' };
 
-function msToUnit(speedMs: number, unit: Unit): number {
-  return (speedMs * 3600) / METRES_PER[unit];
+function mpsToUnit(speedMps: number, unit: Unit): number {
+  return (speedMps * 3600) / METRES_PER[unit];
 }
 
 export function kmhToUnit(kmh: number, unit: Unit): number {
@@ -21,9 +21,9 @@ export function unitToKmh(speed: number, unit: Unit): number {
 }
 
 /** Under 10, a whole number is too coarse for anyone but a driver. */
-export function formatSpeed(speedMs: number | null, unit: Unit, mode: TravelMode): string {
-  if (speedMs === null) return UNKNOWN;
-  const speed = msToUnit(speedMs, unit);
+export function formatSpeed(speedMps: number | null, unit: Unit, mode: TravelMode): string {
+  if (speedMps === null) return UNKNOWN;
+  const speed = mpsToUnit(speedMps, unit);
   const tenths = Math.round(speed * 10);
   return mode !== 'car' && tenths < 100 ? (tenths / 10).toFixed(1) : String(Math.round(speed));
 }

@@ -2,8 +2,8 @@
 import type { Heading } from '@/types/position';
 
 /** Under jogging pace a GPS course wanders. The gap between the two keeps slow traffic from flipping the source. */
-const COURSE_FROM_MS = 3;
-const COURSE_UNTIL_MS = 1.5;
+const COURSE_FROM_MPS = 3;
+const COURSE_UNTIL_MPS = 1.5;
 
 export type FacingSource = 'course' | 'heading' | 'north';
 
@@ -14,12 +14,12 @@ export interface Facing {
 
 export function chooseFacing(
   previous: FacingSource,
-  speedMs: number | null,
+  speedMps: number | null,
   courseDeg: number | null,
   heading: Heading | null,
 ): Facing {
-  const needed = previous === 'course' ? COURSE_UNTIL_MS : COURSE_FROM_MS;
-  if (courseDeg !== null && speedMs !== null && speedMs >= needed)
+  const needed = previous === 'course' ? COURSE_UNTIL_MPS : COURSE_FROM_MPS;
+  if (courseDeg !== null && speedMps !== null && speedMps >= needed)
     return { source: 'course', degrees: courseDeg };
   return heading ? { source: 'heading', degrees: heading.degrees } : { source: 'north', degrees: 0 };
 }

@@ -9,7 +9,7 @@ const DETOUR: Record<TravelMode, number> = { car: 1.3, bike: 1.2, hike: 1.1, wal
 const ROAD_FRESH_MS = 10 * 60_000;
 const ROAD_WITHIN_M = 200;
 
-export interface Journey {
+export interface TravelEstimate {
   mode: TravelMode;
   metres: number;
   seconds: number;
@@ -28,12 +28,12 @@ export function freshRoad(road: RouteEstimate | undefined, from: Point, now: num
   return isNear && ageMs >= 0 && ageMs < ROAD_FRESH_MS ? road : null;
 }
 
-export function planJourney(
+export function estimateTravel(
   straightM: number,
   mode: TravelMode,
   speedsKmh: Settings['modeSpeedsKmh'],
   road: RouteEstimate | null,
-): Journey {
+): TravelEstimate {
   if (road && mode === 'car')
     return { mode, metres: road.roadMeters, seconds: road.durationSec, isRoad: true };
   const metres = straightM * DETOUR[mode];

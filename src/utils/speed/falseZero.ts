@@ -5,9 +5,9 @@ import { distanceM } from '../geo/sphere';
 import { accuracyOf, POOR_ACCURACY_M, secondsBetween } from './limits';
 
 /** Between two fixes, a position that moves slower than this has stopped. */
-const CREEP_MS = 1;
+const CREEP_MPS = 1;
 /** The last second of a real stop covers less ground than this. */
-const ROLLING_MS = 5;
+const ROLLING_MPS = 5;
 /** Travel leaves the circle of accuracy within this time; drift does not. */
 const EVIDENCE_S = 10;
 
@@ -22,9 +22,9 @@ export function judgeZero(run: ZeroRun | null, previous: Fix | null, fix: Fix): 
   if (accuracyOf(fix) > POOR_ACCURACY_M) return { anchor: fix, isFalse: true };
   if (!previous) return { anchor: fix, isFalse: false };
 
-  const paceMs = distanceM(previous, fix) / secondsBetween(previous, fix);
-  if (!(paceMs >= CREEP_MS)) return { anchor: fix, isFalse: false };
-  if (paceMs > ROLLING_MS && (previous.speedMs ?? 0) > ROLLING_MS) return { anchor: fix, isFalse: true };
+  const paceMps = distanceM(previous, fix) / secondsBetween(previous, fix);
+  if (!(paceMps >= CREEP_MPS)) return { anchor: fix, isFalse: false };
+  if (paceMps > ROLLING_MPS && (previous.speedMps ?? 0) > ROLLING_MPS) return { anchor: fix, isFalse: true };
 
   const anchor = run?.anchor ?? previous;
   if (distanceM(anchor, fix) > accuracyOf(anchor) + accuracyOf(fix)) return { anchor: fix, isFalse: true };

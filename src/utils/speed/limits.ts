@@ -2,13 +2,13 @@
 import type { Fix } from '@/types/position';
 
 /** A receiver at rest reports up to this much. */
-export const STILL_BELOW_MS = 0.5;
+export const STILL_BELOW_MPS = 0.5;
 
 /** Five missed fixes: the last speed says nothing about the present. */
 export const SIGNAL_LOST_MS = 5000;
 
 /** Tyres give about 1 g, so no vehicle sheds more speed than this in a second. */
-export const HARDEST_BRAKING_MS2 = 12;
+export const HARDEST_BRAKING_MPS2 = 12;
 
 /** Worse than this, satellites are few or reflected, and the badge says weak. */
 export const WEAK_ACCURACY_M = 30;
@@ -23,16 +23,16 @@ export function accuracyOf(fix: Fix): number {
   return fix.accuracyM ?? TYPICAL_ACCURACY_M;
 }
 
-export function secondsBetween(earlier: { at: number }, later: { at: number }): number {
-  return (later.at - earlier.at) / 1000;
+export function secondsBetween(earlier: { timeMs: number }, later: { timeMs: number }): number {
+  return (later.timeMs - earlier.timeMs) / 1000;
 }
 
 export interface Sample {
-  speedMs: number;
-  at: number;
+  speedMps: number;
+  timeMs: number;
 }
 
 /** Change of speed per second. Receivers work in whole seconds, so closer samples count as one apart. */
 export function acceleration(earlier: Sample, later: Sample): number {
-  return (later.speedMs - earlier.speedMs) / Math.max(1, secondsBetween(earlier, later));
+  return (later.speedMps - earlier.speedMps) / Math.max(1, secondsBetween(earlier, later));
 }

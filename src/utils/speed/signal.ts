@@ -13,14 +13,16 @@ export type Signal = 'waiting' | 'good' | 'weak' | 'lost' | 'old';
 
 function positionWithin({ position, hasAnswered }: Trip, now: number, limitMs: number): Fix | null {
   // A position from the future means that the clock was set back, so its age is unknown.
-  return position && hasAnswered && now >= position.at && now - position.at <= limitMs ? position : null;
+  return position && hasAnswered && now >= position.timeMs && now - position.timeMs <= limitMs
+    ? position
+    : null;
 }
 
 export function signalOf(trip: Trip, now: number): Signal {
   if (!trip.position) return 'waiting';
   if (!positionWithin(trip, now, OLD_AFTER_MS)) return 'old';
   if (!trip.live) return 'waiting';
-  if (now - trip.live.at >= SIGNAL_LOST_MS) return 'lost';
+  if (now - trip.live.timeMs >= SIGNAL_LOST_MS) return 'lost';
   return (trip.live.accuracyM ?? 0) > WEAK_ACCURACY_M ? 'weak' : 'good';
 }
 

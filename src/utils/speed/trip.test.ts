@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { LOUVRE, offset } from '../../../tests/support/samples';
 import { formatSpeed } from '../format/speed';
 import { signalOf } from './signal';
-import { clearFigures, interrupt, NEW_TRIP, readTrip, receiveFix, restoreFigures } from './trip';
+import { clearStats, interrupt, NEW_TRIP, readTrip, receiveFix, restoreStats } from './trip';
 
 const START = 1_800_000_000_000;
 
@@ -24,8 +24,8 @@ function journey() {
     },
     fixes: (speeds, options) => speeds.map((speed) => self.fix(speed, options)).join(' '),
     read: (laterS = 0) => readTrip(self.trip, self.now + laterS * 1000),
-    shown: (laterS = 0) => formatSpeed(self.read(laterS).speedMs, 'km', 'car'),
-    max: (laterS = 0) => formatSpeed(self.read(laterS).maxMs, 'km', 'car'),
+    shown: (laterS = 0) => formatSpeed(self.read(laterS).speedMps, 'km', 'car'),
+    max: (laterS = 0) => formatSpeed(self.read(laterS).maxMps, 'km', 'car'),
     signal: (laterS = 0) => signalOf(self.trip, self.now + laterS * 1000),
   };
   return self;
@@ -124,14 +124,14 @@ describe('session figures', () => {
   test('a stop adds no time, so the average is the moving one', () => {
     const ride = journey();
     ride.fixes([...Array(60).fill(10), ...Array(60).fill(0)]);
-    expect(ride.read()).toMatchObject({ distanceM: 595, movingS: 60, averageMs: 595 / 60 });
+    expect(ride.read()).toMatchObject({ distanceM: 595, movingS: 60, averageMps: 595 / 60 });
   });
 
   test('a phone lying still adds nothing', () => {
     const ride = journey();
     for (let i = 0; i < 600; i += 1)
       ride.fix(i % 20 < 3 ? 0.6 : 0, { ground: 0, eastM: 3 * Math.sin(i * 2.4) });
-    expect(ride.read()).toMatchObject({ speedMs: 0, distanceM: 0, movingS: 0, averageMs: null });
+    expect(ride.read()).toMatchObject({ speedMps: 0, distanceM: 0, movingS: 0, averageMps: null });
   });
 
   test('a tunnel counts, and time with the app closed does not', () => {
@@ -154,12 +154,12 @@ describe('session figures', () => {
   test('reset starts from the speed on screen, and undo keeps what came after', () => {
     const ride = journey();
     ride.fixes([20, 20, 15, 10]);
-    const { trip, cleared } = clearFigures(ride.trip, ride.now);
+    const { trip, cleared } = clearStats(ride.trip, ride.now);
     ride.trip = trip;
-    expect(ride.read()).toMatchObject({ maxMs: 10, distanceM: 0, movingS: 0 });
+    expect(ride.read()).toMatchObject({ maxMps: 10, distanceM: 0, movingS: 0 });
     ride.fix(10);
-    ride.trip = restoreFigures(ride.trip, cleared);
-    expect(ride.read()).toMatchObject({ maxMs: 20, distanceM: 60, movingS: 4 });
+    ride.trip = restoreStats(ride.trip, cleared);
+    expect(ride.read()).toMatchObject({ maxMps: 20, distanceM: 60, movingS: 4 });
   });
 });
 
@@ -183,7 +183,7 @@ test('any sequence of fixes gives sound figures', () => {
         const reading = ride.read();
         for (const figure of Object.values(reading))
           expect(figure === null || (Number.isFinite(figure) && figure >= 0)).toBe(true);
-        expect(reading.maxMs).toBeGreaterThanOrEqual(Math.max(reading.speedMs, reading.averageMs));
+        expect(reading.maxMps).toBeGreaterThanOrEqual(Math.max(reading.speedMps, reading.averageMps));
         expect(reading.distanceM).toBeGreaterThanOrEqual(before);
       }
     }),

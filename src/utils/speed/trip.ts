@@ -2,25 +2,25 @@
 import type { Fix, RawFix } from '@/types/position';
 
 import { judgeZero, type ZeroRun } from './falseZero';
-import { admit, FRESH_INTAKE, type Intake } from './intake';
-import { acceleration, type Sample, SIGNAL_LOST_MS, STILL_BELOW_MS } from './limits';
+import { validateFix, NEW_FIX_CLOCK, type FixClock } from './validateFix';
+import { acceleration, type Sample, SIGNAL_LOST_MS, STILL_BELOW_MPS } from './limits';
 import {
-  addTallies,
+  addTotals,
   advanceOdometer,
   FRESH_ODOMETER,
   type Odometer,
-  type Tally,
-  ZERO_TALLY,
+  type Totals,
+  ZERO_TOTALS,
 } from './odometer';
-import { advancePeak, NO_PEAK, type Peak, peakMs } from './peak';
+import { advancePeak, NO_PEAK, type Peak, peakMps } from './peak';
 
 /** Most false zeros pass within this time, and a vehicle's speed changes little in it. */
 const HOLD_MS = 3000;
 /** Five times gravity. Such a leap is a glitch unless the next fix agrees. */
-const LEAP_MS2 = 50;
+const LEAP_MPS2 = 50;
 
 export interface Trip {
-  intake: Intake;
+  clock: FixClock;
   /** The newest position: live, cached or stored. */
   position: Fix | null;
   /** Whether the receiver has answered since the watch began, if only from its cache. */
@@ -35,7 +35,7 @@ export interface Trip {
 }
 
 export const NEW_TRIP: Trip = {
-  intake: FRESH_INTAKE,
+  clock: NEW_FIX_CLOCK,
   position: null,
   hasAnswered: false,
   live: null,
@@ -45,53 +45,57 @@ export const NEW_TRIP: Trip = {
   odometer: FRESH_ODOMETER,
 };
 
-export interface Figures extends Tally {
-  maxMs: number;
+export interface TripStats extends Totals {
+  maxMps: number;
 }
 
-export interface Reading extends Figures {
-  speedMs: number | null;
-  averageMs: number | null;
+export interface Reading extends TripStats {
+  speedMps: number | null;
+  averageMps: number | null;
 }
 
 function believedSpeed(previous: Fix | null, fix: Fix): number | null {
-  if (fix.speedMs === null) return null;
+  if (fix.speedMps === null) return null;
   // A reported zero may mean "unknown", so nothing counts as a leap from it.
   const leapt =
-    previous?.speedMs &&
-    acceleration({ speedMs: previous.speedMs, at: previous.at }, { speedMs: fix.speedMs, at: fix.at }) >
-      LEAP_MS2;
+    previous?.speedMps &&
+    acceleration(
+      { speedMps: previous.speedMps, timeMs: previous.timeMs },
+      { speedMps: fix.speedMps, timeMs: fix.timeMs },
+    ) > LEAP_MPS2;
   if (leapt) return null;
-  return fix.speedMs < STILL_BELOW_MS ? 0 : fix.speedMs;
+  return fix.speedMps < STILL_BELOW_MPS ? 0 : fix.speedMps;
 }
 
 /** Takes a position that is not live, unless a newer one is already held. */
-export function recall(trip: Trip, old: Fix): Trip {
-  return trip.live || (trip.position && trip.position.at >= old.at) ? trip : { ...trip, position: old };
+export function applyCachedFix(trip: Trip, old: Fix): Trip {
+  return trip.live || (trip.position && trip.position.timeMs >= old.timeMs)
+    ? trip
+    : { ...trip, position: old };
 }
 
 export function receiveFix(trip: Trip, raw: RawFix, now: number): Trip {
-  const { intake, fix, isLive } = admit(trip.intake, raw, now);
-  if (!fix) return { ...trip, intake };
-  if (!isLive) return recall({ ...trip, intake, hasAnswered: true }, fix);
+  const { clock, fix, isLive } = validateFix(trip.clock, raw, now);
+  if (!fix) return { ...trip, clock };
+  if (!isLive) return applyCachedFix({ ...trip, clock, hasAnswered: true }, fix);
 
-  const zeros = fix.speedMs === 0 ? judgeZero(trip.zeros, trip.live, fix) : null;
-  const speedMs = zeros?.isFalse ? null : believedSpeed(trip.live, fix);
+  const zeros = fix.speedMps === 0 ? judgeZero(trip.zeros, trip.live, fix) : null;
+  const speedMps = zeros?.isFalse ? null : believedSpeed(trip.live, fix);
   const held =
-    zeros?.isFalse && trip.shown?.speedMs ? { ...trip.shown, until: trip.shown.at + HOLD_MS } : null;
+    zeros?.isFalse && trip.shown?.speedMps ? { ...trip.shown, until: trip.shown.timeMs + HOLD_MS } : null;
 
   return {
-    intake,
+    clock,
     position: fix,
     hasAnswered: true,
     live: fix,
     zeros,
     shown:
-      speedMs === null
+      speedMps === null
         ? held
-        : { speedMs, courseDeg: fix.courseDeg, at: now, until: now + SIGNAL_LOST_MS - 1 },
-    peak: advancePeak(trip.peak, fix, speedMs),
-    odometer: advanceOdometer(trip.odometer, fix, speedMs),
+        : { speedMps, courseDeg: fix.courseDeg, timeMs: now, until: now + SIGNAL_LOST_MS - 1 },
+    peak: advancePeak(trip.peak, fix, speedMps),
+    odometer: advanceOdometer(trip.odometer, fix, speedMps),
   };
 }
 
@@ -108,35 +112,35 @@ export function interrupt(trip: Trip): Trip {
 }
 
 export function readTrip({ shown, peak, odometer }: Trip, now: number): Reading {
-  const speedMs = shown && now >= shown.at && now <= shown.until ? shown.speedMs : null;
-  const maxMs = Math.max(peakMs(peak), speedMs ?? 0);
+  const speedMps = shown && now >= shown.timeMs && now <= shown.until ? shown.speedMps : null;
+  const maxMps = Math.max(peakMps(peak), speedMps ?? 0);
   const { distanceM, movingS } = odometer.total;
-  const meanMs = distanceM / movingS;
+  const meanMps = distanceM / movingS;
   // An average well above the maximum rests on positions alone; a hair above it is rounding.
-  const averageMs = meanMs <= maxMs * 1.05 ? Math.min(meanMs, maxMs) : null;
-  return { speedMs, maxMs, averageMs, distanceM, movingS };
+  const averageMps = meanMps <= maxMps * 1.05 ? Math.min(meanMps, maxMps) : null;
+  return { speedMps, maxMps, averageMps, distanceM, movingS };
 }
 
 /** Starts the figures again from the speed now on screen, and returns what that took away. */
-export function clearFigures(trip: Trip, now: number): { trip: Trip; cleared: Figures } {
+export function clearStats(trip: Trip, now: number): { trip: Trip; cleared: TripStats } {
   const { peak, odometer } = trip;
-  const isCurrent = readTrip(trip, now).speedMs !== null;
+  const isCurrent = readTrip(trip, now).speedMps !== null;
   return {
     trip: {
       ...trip,
-      peak: { ...peak, keptMs: 0, latest: isCurrent ? peak.latest : null },
-      odometer: { ...odometer, total: ZERO_TALLY, anchor: isCurrent ? odometer.anchor : null },
+      peak: { ...peak, keptMps: 0, latest: isCurrent ? peak.latest : null },
+      odometer: { ...odometer, total: ZERO_TOTALS, anchor: isCurrent ? odometer.anchor : null },
     },
-    cleared: { ...odometer.total, maxMs: isCurrent ? peak.keptMs : peakMs(peak) },
+    cleared: { ...odometer.total, maxMps: isCurrent ? peak.keptMps : peakMps(peak) },
   };
 }
 
-/** Undoes `clearFigures`, keeping what has been counted since. */
-export function restoreFigures(trip: Trip, cleared: Figures): Trip {
+/** Undoes `clearStats`, keeping what has been counted since. */
+export function restoreStats(trip: Trip, cleared: TripStats): Trip {
   const { peak, odometer } = trip;
   return {
     ...trip,
-    peak: { ...peak, keptMs: Math.max(peak.keptMs, cleared.maxMs) },
-    odometer: { ...odometer, total: addTallies(odometer.total, cleared) },
+    peak: { ...peak, keptMps: Math.max(peak.keptMps, cleared.maxMps) },
+    odometer: { ...odometer, total: addTotals(odometer.total, cleared) },
   };
 }

@@ -19,11 +19,11 @@ export function shownLimit({ warnAboveKmh, unit }: Settings): number | null {
   return warnAboveKmh === null ? null : Math.max(1, Math.round(kmhToUnit(warnAboveKmh, unit)));
 }
 
-export function advanceWarning(warning: Warning, speedMs: number | null, settings: Settings): Warning {
+export function advanceWarning(warning: Warning, speedMps: number | null, settings: Settings): Warning {
   const limit = shownLimit(settings);
   if (limit === null) return NO_WARNING;
-  if (speedMs === null) return { isOver: false, hasFired: warning.hasFired };
-  const speed = Number(formatSpeed(speedMs, settings.unit, settings.travelMode));
+  if (speedMps === null) return { isOver: false, hasFired: warning.hasFired };
+  const speed = Number(formatSpeed(speedMps, settings.unit, settings.travelMode));
   const isOver = speed > limit;
   return { isOver, hasFired: isOver || (warning.hasFired && speed >= limit * REARM_SHARE) };
 }

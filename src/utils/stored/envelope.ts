@@ -5,13 +5,13 @@ const FORMAT_VERSION = 1;
 
 const Envelope = v.object({ version: v.number(), data: v.optional(v.unknown()) });
 
-export interface Opened {
+export interface Deserialized {
   /** `damaged` data is what could be rescued, if anything. */
   state: 'whole' | 'damaged' | 'newer';
   data: unknown;
 }
 
-export function seal(data: unknown): string {
+export function serialize(data: unknown): string {
   return JSON.stringify({ version: FORMAT_VERSION, data });
 }
 
@@ -23,7 +23,7 @@ function parse(text: string): v.InferOutput<typeof Envelope> | null {
   }
 }
 
-export function unseal(text: string): Opened {
+export function deserialize(text: string): Deserialized {
   const whole = parse(text);
   const version = whole?.version ?? Number(/^\s*\{\s*"version"\s*:\s*(\d+)/.exec(text)?.[1]);
   if (version > FORMAT_VERSION) return { state: 'newer', data: undefined };

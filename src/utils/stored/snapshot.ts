@@ -7,14 +7,14 @@ import { Latitude, Longitude, Moment } from './fields';
 
 const StoredSnapshot = v.object({ lat: Latitude, lon: Longitude, accuracyM: v.number(), timestamp: Moment });
 
-export function toSnapshot({ lat, lon, accuracyM, speedMs, courseDeg, at }: Fix): PositionSnapshot {
+export function toSnapshot({ lat, lon, accuracyM, speedMps, courseDeg, timeMs }: Fix): PositionSnapshot {
   return {
     lat,
     lon,
     accuracyM: accuracyM ?? 0,
-    speedMs,
+    speedMs: speedMps,
     headingDeg: courseDeg,
-    timestamp: new Date(at).toISOString(),
+    timestamp: new Date(timeMs).toISOString(),
   };
 }
 
@@ -26,8 +26,8 @@ export function fromSnapshot(data: unknown): Fix | null {
     lat,
     lon,
     accuracyM: accuracyM || null,
-    speedMs: null,
+    speedMps: null,
     courseDeg: null,
-    at: Date.parse(timestamp),
+    timeMs: Date.parse(timestamp),
   };
 }

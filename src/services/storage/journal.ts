@@ -7,13 +7,13 @@ import { Mutex } from 'async-mutex';
 import type { Unsubscribe } from '@/types/position';
 import type { Codec, StorageFault } from '@/types/storage';
 
-import { onOutsideWrite, takeTurn } from './otherTabs';
-import { type Entry, openShelf } from './shelf';
+import { onOutsideWrite, withTabLock } from './otherTabs';
+import { type Entry, openRecordStore } from './recordStore';
 
 const SLOW_AFTER_MS = 2000;
 const RETRY_AFTER_MS = 10_000;
 
-export interface LedgerState<Value> {
+export interface JournalState<Value> {
   value: Value;
   /** False until the stored value has been read; `value` holds only this launch's changes till then. */
   isLoaded: boolean;
@@ -21,7 +21,7 @@ export interface LedgerState<Value> {
   wasDamaged: boolean;
 }
 
-export interface Ledger<Change> {
+export interface Journal<Change> {
   /** Reads the value and keeps it in step with the device until stopped. */
   start: () => Unsubscribe;
   /** Shows the change at once. A write that fails or stalls is reported as a fault, and retried. */
@@ -40,19 +40,22 @@ function replay<Value, Change>(codec: Codec<Value, Change>, value: Value, entrie
 }
 
 /** The value with its waiting changes, for a reader that must not write. Rejects when it cannot be read. */
-export async function peek<Value, Change>(key: string, codec: Codec<Value, Change>): Promise<Value> {
-  const shelf = openShelf(key, codec);
-  const entries = await shelf.readChanges();
-  const found = await shelf.read();
+export async function readWithChanges<Value, Change>(
+  key: string,
+  codec: Codec<Value, Change>,
+): Promise<Value> {
+  const recordStore = openRecordStore(key, codec);
+  const entries = await recordStore.readChanges();
+  const found = await recordStore.read();
   return replay(codec, found === 'newer' ? codec.empty : found.value, entries);
 }
 
-export function openLedger<Value, Change>(
+export function openJournal<Value, Change>(
   key: string,
   codec: Codec<Value, Change>,
-  publish: (state: Partial<LedgerState<Value>>) => void,
-): Ledger<Change> {
-  const shelf = openShelf(key, codec);
+  publish: (state: Partial<JournalState<Value>>) => void,
+): Journal<Change> {
+  const recordStore = openRecordStore(key, codec);
   const writing = new Mutex();
   const folding = new Mutex();
   /** Tells this launch's changes from those that another tab makes in the same millisecond. */
@@ -70,7 +73,7 @@ export function openLedger<Value, Change>(
   let isFoldQueued = false;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function report(state: Partial<LedgerState<Value>> = {}): void {
+  function report(state: Partial<JournalState<Value>> = {}): void {
     const fault = writeFailed ? 'unwritten' : foldFault;
     clearTimeout(retryTimer);
     if (fault === 'unwritten' || fault === 'unreadable') retryTimer = setTimeout(retry, RETRY_AFTER_MS);
@@ -83,7 +86,7 @@ export function openLedger<Value, Change>(
       report();
     }, SLOW_AFTER_MS);
     try {
-      for (; unwritten.length > 0; unwritten.shift()) await shelf.writeChange(unwritten[0]);
+      for (; unwritten.length > 0; unwritten.shift()) await recordStore.writeChange(unwritten[0]);
       writeFailed = false;
     } catch {
       writeFailed = true;
@@ -103,14 +106,14 @@ export function openLedger<Value, Change>(
     let hasNews = false;
     try {
       const written = new Set(waiting.filter((entry) => !unwritten.includes(entry)));
-      const entries = await shelf.readChanges();
+      const entries = await recordStore.readChanges();
       const known = new Set(waiting.map(({ id }) => id));
       // A change that was written and is no longer listed has been folded by another tab.
       waiting = byId([...entries, ...waiting.filter((entry) => !written.has(entry))]);
       lastTick = Math.max(lastTick, ...entries.map(({ id }) => parseInt(id, 10) || 0));
       if (entries.some(({ id }) => !known.has(id))) shown = replay(codec, stored, waiting);
 
-      const found = await shelf.read();
+      const found = await recordStore.read();
       if (found === 'newer') {
         stage = found;
         return false;
@@ -124,11 +127,11 @@ export function openLedger<Value, Change>(
       hasNews = entries.length > 0 || !found.whole;
       if (hasNews) {
         const folded = entries.length === waiting.length ? shown : replay(codec, stored, entries);
-        await shelf.write(folded, found);
+        await recordStore.write(folded, found);
         stored = folded;
       }
       for (const entry of entries) {
-        await shelf.dropChange(entry);
+        await recordStore.dropChange(entry);
         waiting = waiting.filter(({ id }) => id !== entry.id);
       }
       stage = null;
@@ -148,7 +151,7 @@ export function openLedger<Value, Change>(
     if (isFoldQueued) return;
     isFoldQueued = true;
     await folding.runExclusive(() =>
-      takeTurn(key, () => {
+      withTabLock(key, () => {
         isFoldQueued = false;
         return fold();
       }),

@@ -3,7 +3,7 @@ import { ask } from '@/stores/question';
 
 import { useStrings } from './usePreferences';
 
-export function useRefusal(): () => void {
+export function useListFullAlert(): () => void {
   const { storage, common } = useStrings();
   return () => void ask({ title: storage.fullTitle, body: storage.full, confirm: common.ok });
 }

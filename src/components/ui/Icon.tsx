@@ -5,14 +5,14 @@ import type { ComponentProps, ReactElement } from 'react';
 import { usePalette } from '@/hooks/usePreferences';
 import type { Tone } from '@/theme/palette';
 
-export type GlyphName = ComponentProps<typeof Ionicons>['name'];
+export type IconName = ComponentProps<typeof Ionicons>['name'];
 
-interface GlyphProps {
-  name: GlyphName;
+interface IconProps {
+  name: IconName;
   size?: number;
   tone?: Tone;
 }
 
-export function Glyph({ name, size = 20, tone = 'second' }: GlyphProps): ReactElement {
+export function Icon({ name, size = 20, tone = 'second' }: IconProps): ReactElement {
   return <Ionicons name={name} size={size} color={usePalette()[tone]} aria-hidden />;
 }

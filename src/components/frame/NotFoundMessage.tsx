@@ -5,16 +5,16 @@ import type { ReactElement } from 'react';
 import { useStrings } from '@/hooks/usePreferences';
 
 import { ActionButton } from '../ui/ActionButton';
-import { Blank } from '../ui/Blank';
-import { Column } from '../ui/Column';
+import { EmptyState } from '../ui/EmptyState';
+import { ScrollColumn } from '../ui/ScrollColumn';
 
-export function DeadEnd({ title, hint }: { title: string; hint: string }): ReactElement {
+export function NotFoundMessage({ title, hint }: { title: string; hint: string }): ReactElement {
   const { common } = useStrings();
   return (
-    <Column>
-      <Blank icon="trail-sign-outline" title={title} hint={hint}>
+    <ScrollColumn>
+      <EmptyState icon="trail-sign-outline" title={title} hint={hint}>
         <ActionButton label={common.toList} emphasis="filled" onPress={() => router.dismissTo('/')} />
-      </Blank>
-    </Column>
+      </EmptyState>
+    </ScrollColumn>
   );
 }

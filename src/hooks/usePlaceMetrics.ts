@@ -8,11 +8,11 @@ import { useRoadsStore } from '@/stores/roads';
 import { useSettingsStore } from '@/stores/settings';
 import type { Place } from '@/types/place';
 import { formatAge } from '@/utils/format/time';
-import { sight, type Sighting } from '@/utils/places/sighting';
+import { measurePlace, type PlaceMetrics } from '@/utils/places/metrics';
 
 import { useStrings } from './usePreferences';
 
-interface LiveSighting extends Sighting {
+interface LivePlaceMetrics extends PlaceMetrics {
   hasArrow: boolean;
   /** The figures come from an old position, and are to be dimmed. */
   isOld: boolean;
@@ -27,23 +27,23 @@ function parkedText(place: Place, now: number, { car, time }: Strings): string {
   return car.parked(ageMs < 60_000 ? null : formatAge(ageMs, time));
 }
 
-export function useSighting<Picked extends object>(
+export function usePlaceMetrics<Picked extends object>(
   place: Place,
-  pick: (seen: LiveSighting) => Picked,
+  pick: (metrics: LivePlaceMetrics) => Picked,
 ): Picked {
   const words = useStrings();
   const settings = useSettingsStore((state) => state.value);
   const is24Hour = useLocaleStore((locale) => locale.is24Hour);
   const road = useRoadsStore((state) => state.roads.get(place.id)?.estimate);
   return usePositionStore(
-    useShallow(({ from, now, signal }) => {
-      const seen = sight(place, road, { from, now, settings, words, is24Hour });
-      const onFoot = seen.journey && place.isCar ? words.list.onFoot : null;
+    useShallow(({ origin, now, signal }) => {
+      const metrics = measurePlace(place, road, { origin, now, settings, words, is24Hour });
+      const onFoot = metrics.journey && place.isCar ? words.list.onFoot : null;
       return pick({
-        ...seen,
-        hasArrow: seen.bearing !== null,
+        ...metrics,
+        hasArrow: metrics.bearing !== null,
         isOld: signal === 'old',
-        way: seen.journey?.isRoad ? words.list.road : onFoot,
+        way: metrics.journey?.isRoad ? words.list.road : onFoot,
         parked: place.isCar ? parkedText(place, now, words) : null,
       });
     }),

@@ -5,20 +5,20 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { usePalette, useStrings } from '@/hooks/usePreferences';
 import { space } from '@/theme/metrics';
 
-import { Glyph, type GlyphName } from './Glyph';
+import { Icon, type IconName } from './Icon';
 import { Label } from './Label';
 
-interface BlankProps {
-  icon: GlyphName;
+interface EmptyStateProps {
+  icon: IconName;
   title: string;
   hint: string;
   children?: ReactNode;
 }
 
-export function Blank({ icon, title, hint, children }: BlankProps): ReactElement {
+export function EmptyState({ icon, title, hint, children }: EmptyStateProps): ReactElement {
   return (
     <View style={styles.blank}>
-      <Glyph name={icon} size={48} tone="faint" />
+      <Icon name={icon} size={48} tone="faint" />
       <Label size="lg" weight="600" role="heading" aria-level={2} isCentred>
         {title}
       </Label>
@@ -30,7 +30,7 @@ export function Blank({ icon, title, hint, children }: BlankProps): ReactElement
   );
 }
 
-export function Busy(): ReactElement {
+export function Spinner(): ReactElement {
   return (
     <ActivityIndicator
       color={usePalette().accent}

@@ -6,13 +6,13 @@ import { AWKWARD_NAME, EIFFEL, LOUVRE, offset, place } from '../../../tests/supp
 import { settingsCodec } from '../stored/settingsCodec';
 import { cleanName, nameProblem, noteProblem } from './details';
 import { navigationUrl } from './links';
-import { sight } from './sighting';
+import { measurePlace } from './metrics';
 
 const NOW = new Date(2027, 0, 6, 14, 5).getTime();
 
 function see(target, { from = LOUVRE, accuracyM = 5, road, now = NOW, ...settings } = {}) {
-  const viewpoint = { from: from && { ...from, accuracyM }, now, words: en, is24Hour: true };
-  return sight(target, road, { ...viewpoint, settings: { ...settingsCodec('FR').empty, ...settings } });
+  const context = { origin: from && { ...from, accuracyM }, now, words: en, is24Hour: true };
+  return measurePlace(target, road, { ...context, settings: { ...settingsCodec('FR').empty, ...settings } });
 }
 
 test('gives distance, direction, travel time and arrival', () => {

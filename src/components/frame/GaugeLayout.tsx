@@ -3,17 +3,17 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useRoom } from '@/hooks/useRoom';
+import { useLayout } from '@/hooks/useLayout';
 import { useScreenAwake } from '@/hooks/useScreenAwake';
 import { COLUMN, space } from '@/theme/metrics';
 
 import { AccessNotice } from '../position/AccessNotice';
 import { GpsBadge } from '../position/GpsBadge';
 import { NorthUpNote } from '../position/NorthUpNote';
-import { CENTRED } from '../ui/Column';
+import { CENTRED } from '../ui/ScrollColumn';
 import { Screen } from './Screen';
 
-interface InstrumentProps {
+interface GaugeLayoutProps {
   title: string;
   face: (size: number) => ReactNode;
   /** The face's height as a share of its width. */
@@ -27,15 +27,15 @@ interface InstrumentProps {
 const OTHERS_HEIGHT = 400;
 const SMALLEST_FACE = 240;
 
-export function Instrument({
+export function GaugeLayout({
   title,
   face,
   aspect,
   hasArrow,
   controls,
   children,
-}: InstrumentProps): ReactElement {
-  const { isWide, textScale } = useRoom();
+}: GaugeLayoutProps): ReactElement {
+  const { isWide, textScale } = useLayout();
   const window = useWindowDimensions();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const [width, height] = [window.width - left - right, window.height - top - bottom];

@@ -1,14 +1,14 @@
-/** A labelled figure. Two stand side by side in a `Cluster`, or one with large text. */
+/** A labelled figure. Two stand side by side in a `WrapRow`, or one with large text. */
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useRoom } from '@/hooks/useRoom';
+import { useLayout } from '@/hooks/useLayout';
 import { space } from '@/theme/metrics';
 
 import { Label, SectionLabel } from './Label';
 import { Panel } from './Panel';
 
-interface FigureProps {
+interface StatTileProps {
   title: string;
   value: string;
   unit?: string;
@@ -16,8 +16,8 @@ interface FigureProps {
   testID?: string;
 }
 
-export function Figure({ title, value, unit, isDimmed, testID }: FigureProps): ReactElement {
-  const flexBasis = useRoom().column < 220 ? '100%' : '40%';
+export function StatTile({ title, value, unit, isDimmed, testID }: StatTileProps): ReactElement {
+  const flexBasis = useLayout().column < 220 ? '100%' : '40%';
   return (
     <Panel accessible style={[styles.figure, { flexBasis }]}>
       <SectionLabel>{title}</SectionLabel>

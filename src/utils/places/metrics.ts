@@ -9,13 +9,13 @@ import { UNKNOWN } from '../format/speed';
 import { formatClock, formatDuration } from '../format/time';
 import { compassPoint } from '../geo/angles';
 import { bearingDeg, distanceM } from '../geo/sphere';
-import { freshRoad, type Journey, modeFor, planJourney } from './eta';
+import { freshRoad, type TravelEstimate, modeFor, estimateTravel } from './eta';
 
 /** Inside the fix's accuracy a bearing is noise. The bounds keep a poor fix from calling a far place near. */
 const HERE_MIN_M = 5;
 const HERE_MAX_M = 20;
 
-export interface Whereabouts {
+export interface DistanceAndBearing {
   metres: number | null;
   /** Null with no position, and on arrival. */
   bearing: number | null;
@@ -23,7 +23,12 @@ export interface Whereabouts {
   direction: string;
 }
 
-export function locate(place: Point, from: Fix | null, unit: Unit, words: RowWords): Whereabouts {
+export function distanceAndBearing(
+  place: Point,
+  from: Fix | null,
+  unit: Unit,
+  words: RowWords,
+): DistanceAndBearing {
   if (!from) return { metres: null, bearing: null, distance: UNKNOWN, direction: UNKNOWN };
   const metres = distanceM(from, place);
   const isHere = metres < Math.min(HERE_MAX_M, Math.max(HERE_MIN_M, from.accuracyM ?? 0));
@@ -32,30 +37,39 @@ export function locate(place: Point, from: Fix | null, unit: Unit, words: RowWor
   return { metres, bearing, distance: formatDistance(metres, unit), direction };
 }
 
-export interface Viewpoint {
-  from: Fix | null;
+export interface MeasureContext {
+  origin: Fix | null;
   now: number;
   settings: Settings;
   words: RowWords;
   is24Hour: boolean;
 }
 
-export interface Sighting extends Whereabouts {
-  journey: Journey | null;
+export interface PlaceMetrics extends DistanceAndBearing {
+  journey: TravelEstimate | null;
   eta: string;
   arrival: string | null;
 }
 
-export function sight(place: Place, road: RouteEstimate | undefined, viewpoint: Viewpoint): Sighting {
-  const { from, now, settings, words, is24Hour } = viewpoint;
-  const whereabouts = locate(place, from, settings.unit, words);
-  if (!from || whereabouts.metres === null)
-    return { ...whereabouts, journey: null, eta: UNKNOWN, arrival: null };
+export function measurePlace(
+  place: Place,
+  road: RouteEstimate | undefined,
+  context: MeasureContext,
+): PlaceMetrics {
+  const { origin, now, settings, words, is24Hour } = context;
+  const straightLine = distanceAndBearing(place, origin, settings.unit, words);
+  if (!origin || straightLine.metres === null)
+    return { ...straightLine, journey: null, eta: UNKNOWN, arrival: null };
 
   const mode = modeFor(place, settings);
-  const journey = planJourney(whereabouts.metres, mode, settings.modeSpeedsKmh, freshRoad(road, from, now));
+  const journey = estimateTravel(
+    straightLine.metres,
+    mode,
+    settings.modeSpeedsKmh,
+    freshRoad(road, origin, now),
+  );
   return {
-    ...whereabouts,
+    ...straightLine,
     journey,
     eta: formatDuration(journey.seconds, words.time),
     arrival: formatClock(now + journey.seconds * 1000, now, is24Hour, words.time),

@@ -7,14 +7,14 @@ const TURN = { duration: 300, easing: Easing.out(Easing.quad) };
 /** Too small to see on an arrow, so not worth drawing. */
 const MIN_TURN_DEG = 0.5;
 
-export interface TurningAngle {
+export interface AnimatedAngle {
   /** Never wrapped: after 359 comes 361. */
   degrees: SharedValue<number>;
   turnTo: (degrees: number) => void;
 }
 
 /** A turn smaller than `easeFromDeg` is made in one frame. */
-export function createTurningAngle(initial: number, easeFromDeg: number = 0): TurningAngle {
+export function createAnimatedAngle(initial: number, easeFromDeg: number = 0): AnimatedAngle {
   const degrees = makeMutable(initial);
   let target = initial;
   return {

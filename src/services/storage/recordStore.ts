@@ -6,7 +6,7 @@
  *   KEY.damaged.HASH  text that could not be read in full, kept as it was found
  */
 import type { Codec, Decoded } from '@/types/storage';
-import { seal, unseal } from '@/utils/stored/envelope';
+import { serialize, deserialize } from '@/utils/stored/envelope';
 
 import { keyValue } from './keyValue';
 
@@ -19,7 +19,7 @@ export interface Found<Value> extends Decoded<Value> {
   text: string | null;
 }
 
-export interface Shelf<Value, Change> {
+export interface RecordStore<Value, Change> {
   /** Rejects when the device fails. */
   read: () => Promise<Found<Value> | 'newer'>;
   write: (value: Value, replacing: Found<Value>) => Promise<void>;
@@ -35,14 +35,17 @@ function nameFor(text: string): string {
   return `${text.length}-${hash.toString(36)}`;
 }
 
-export function openShelf<Value, Change>(key: string, codec: Codec<Value, Change>): Shelf<Value, Change> {
+export function openRecordStore<Value, Change>(
+  key: string,
+  codec: Codec<Value, Change>,
+): RecordStore<Value, Change> {
   const spareKey = `${key}.spare`;
   const changePrefix = `${key}.change.`;
   let last: Found<Value> | null = null;
 
   function decode(text: string): Found<Value> | 'newer' {
     if (text === last?.text) return last;
-    const { state, data } = unseal(text);
+    const { state, data } = deserialize(text);
     if (state === 'newer') return state;
     const { value, whole } = codec.decode(data);
     return { value, whole: whole && state === 'whole', text };
@@ -64,7 +67,7 @@ export function openShelf<Value, Change>(key: string, codec: Codec<Value, Change
 
     async write(value, { whole, text: oldText }) {
       if (!whole && oldText) await keyValue.setItem(`${key}.damaged.${nameFor(oldText)}`, oldText);
-      const text = seal(value);
+      const text = serialize(value);
       await keyValue.setItem(key, text);
       last = { value, whole: true, text };
       await keyValue.setItem(spareKey, text);
@@ -74,12 +77,12 @@ export function openShelf<Value, Change>(key: string, codec: Codec<Value, Change
       const keys = (await keyValue.getAllKeys()).filter((name) => name.startsWith(changePrefix)).sort();
       const texts = await Promise.all(keys.map((name) => keyValue.getItem(name)));
       return keys.flatMap((name, i) => {
-        const { data } = unseal(texts[i] ?? '');
+        const { data } = deserialize(texts[i] ?? '');
         return codec.isChange(data) ? [{ id: name.slice(changePrefix.length), change: data }] : [];
       });
     },
 
-    writeChange: ({ id, change }) => keyValue.setItem(changePrefix + id, seal(change)),
+    writeChange: ({ id, change }) => keyValue.setItem(changePrefix + id, serialize(change)),
     dropChange: ({ id }) => keyValue.removeItem(changePrefix + id),
   };
 }

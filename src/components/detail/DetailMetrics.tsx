@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useSetting, useStrings } from '@/hooks/usePreferences';
-import { useSighting } from '@/hooks/useSighting';
+import { usePlaceMetrics } from '@/hooks/usePlaceMetrics';
 import { space } from '@/theme/metrics';
 import type { Place } from '@/types/place';
 import { formatDistance } from '@/utils/format/distance';
@@ -13,15 +13,15 @@ import { wholeDegrees } from '@/utils/geo/angles';
 import { BigDistance } from '../places/BigDistance';
 import { GpsBadge } from '../position/GpsBadge';
 import { NorthUpNote } from '../position/NorthUpNote';
-import { Arrow } from '../position/Pointer';
-import { Figure } from '../ui/Figure';
+import { Arrow } from '../position/RotatingView';
+import { StatTile } from '../ui/StatTile';
 import { Label } from '../ui/Label';
-import { Cluster } from '../ui/Panel';
+import { WrapRow } from '../ui/Panel';
 
-export function DetailFigures({ place }: { place: Place }): ReactElement {
+export function DetailMetrics({ place }: { place: Place }): ReactElement {
   const { detail, list, modes } = useStrings();
   const unit = useSetting('unit');
-  const seen = useSighting(place, ({ metres, bearing, journey, ...text }) => ({
+  const metrics = usePlaceMetrics(place, ({ metres, bearing, journey, ...text }) => ({
     ...text,
     bearing: bearing === null ? text.direction : `${wholeDegrees(bearing)}° ${text.direction}`,
     way: journey ? (text.way ?? modes[journey.mode]) : undefined,
@@ -29,7 +29,7 @@ export function DetailFigures({ place }: { place: Place }): ReactElement {
     travel: journey ? formatDistance(journey.metres, unit) : UNKNOWN,
     basis: journey ? (journey.isRoad ? list.road : detail.estimated) : undefined,
   }));
-  const isDimmed = seen.isOld;
+  const isDimmed = metrics.isOld;
 
   return (
     <>
@@ -39,21 +39,32 @@ export function DetailFigures({ place }: { place: Place }): ReactElement {
       </View>
       <View style={styles.spread}>
         <BigDistance place={place} />
-        {seen.hasArrow && <Arrow target={place} size={64} isDimmed={isDimmed} />}
+        {metrics.hasArrow && <Arrow target={place} size={64} isDimmed={isDimmed} />}
       </View>
-      {seen.parked && <Label tone="second">{seen.parked}</Label>}
-      <Cluster>
-        <Figure testID="detail-eta" title={detail.eta} value={seen.eta} unit={seen.way} isDimmed={isDimmed} />
-        <Figure title={detail.arrival} value={seen.arrival} isDimmed={isDimmed} />
-        <Figure testID="detail-bearing" title={detail.bearing} value={seen.bearing} isDimmed={isDimmed} />
-        <Figure
-          testID="detail-travel"
-          title={detail.travel}
-          unit={seen.basis}
-          value={seen.travel}
+      {metrics.parked && <Label tone="second">{metrics.parked}</Label>}
+      <WrapRow>
+        <StatTile
+          testID="detail-eta"
+          title={detail.eta}
+          value={metrics.eta}
+          unit={metrics.way}
           isDimmed={isDimmed}
         />
-      </Cluster>
+        <StatTile title={detail.arrival} value={metrics.arrival} isDimmed={isDimmed} />
+        <StatTile
+          testID="detail-bearing"
+          title={detail.bearing}
+          value={metrics.bearing}
+          isDimmed={isDimmed}
+        />
+        <StatTile
+          testID="detail-travel"
+          title={detail.travel}
+          unit={metrics.basis}
+          value={metrics.travel}
+          isDimmed={isDimmed}
+        />
+      </WrapRow>
     </>
   );
 }

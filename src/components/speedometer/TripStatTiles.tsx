@@ -8,10 +8,10 @@ import { formatDistance } from '@/utils/format/distance';
 import { SPEED_LABEL } from '@/utils/format/speed';
 import { formatDuration } from '@/utils/format/time';
 
-import { Figure } from '../ui/Figure';
-import { Cluster } from '../ui/Panel';
+import { StatTile } from '../ui/StatTile';
+import { WrapRow } from '../ui/Panel';
 
-export function TripFigures(): ReactElement {
+export function TripStatTiles(): ReactElement {
   const { speed, time } = useStrings();
   const unit = useSetting('unit');
   const [distance, distanceUnit] = usePositionStore(({ reading }) =>
@@ -21,16 +21,21 @@ export function TripFigures(): ReactElement {
     movingS < 60 ? time.seconds(Math.floor(movingS)) : formatDuration(movingS, time),
   );
   return (
-    <Cluster>
-      <Figure testID="speed-max" title={speed.max} value={useSpeedText('maxMs')} unit={SPEED_LABEL[unit]} />
-      <Figure
-        testID="speed-average"
-        title={speed.average}
-        value={useSpeedText('averageMs')}
+    <WrapRow>
+      <StatTile
+        testID="speed-max"
+        title={speed.max}
+        value={useSpeedText('maxMps')}
         unit={SPEED_LABEL[unit]}
       />
-      <Figure testID="speed-distance" title={speed.distance} value={distance} unit={distanceUnit} />
-      <Figure testID="speed-moving" title={speed.moving} value={moving} />
-    </Cluster>
+      <StatTile
+        testID="speed-average"
+        title={speed.average}
+        value={useSpeedText('averageMps')}
+        unit={SPEED_LABEL[unit]}
+      />
+      <StatTile testID="speed-distance" title={speed.distance} value={distance} unit={distanceUnit} />
+      <StatTile testID="speed-moving" title={speed.moving} value={moving} />
+    </WrapRow>
   );
 }

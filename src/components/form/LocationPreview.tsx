@@ -3,20 +3,20 @@ import type { ReactElement } from 'react';
 
 import { useSetting, useStrings } from '@/hooks/usePreferences';
 import { usePositionStore } from '@/stores/position';
-import type { Spot } from '@/types/place';
+import type { PlaceLocation } from '@/types/place';
 import { formatPoint } from '@/utils/format/coordinates';
-import { locate } from '@/utils/places/sighting';
+import { distanceAndBearing } from '@/utils/places/metrics';
 
 import { Label } from '../ui/Label';
 import { Panel } from '../ui/Panel';
 
-export function SpotPreview({ spot }: { spot: Spot }): ReactElement {
+export function LocationPreview({ spot }: { spot: PlaceLocation }): ReactElement {
   const strings = useStrings();
   const unit = useSetting('unit');
   const isOld = usePositionStore((state) => state.signal === 'old');
-  const away = usePositionStore(({ from }) => {
-    const { distance, direction } = locate(spot, from, unit, strings);
-    return from && `${distance} · ${direction}`;
+  const away = usePositionStore(({ origin }) => {
+    const { distance, direction } = distanceAndBearing(spot, origin, unit, strings);
+    return origin && `${distance} · ${direction}`;
   });
   return (
     <Panel accessible testID="spot-preview">

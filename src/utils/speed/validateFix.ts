@@ -10,14 +10,14 @@ const MAX_LEAD_MS = 2000;
 /** Cached fixes come in one burst; live ones are spread out. */
 const MIN_BEAT_MS = 100;
 /** Civil GPS receivers stop reporting at 1,000 knots. */
-const MAX_SPEED_MS = 515;
+const MAX_SPEED_MPS = 515;
 
 interface Stamp {
   taken: number;
   received: number;
 }
 
-export interface Intake {
+export interface FixClock {
   /** The device's clock less the fixes' clock. */
   offsetMs: number;
   lastTaken: number;
@@ -25,10 +25,10 @@ export interface Intake {
   odd: Stamp | null;
 }
 
-export const FRESH_INTAKE: Intake = { offsetMs: 0, lastTaken: -Infinity, odd: null };
+export const NEW_FIX_CLOCK: FixClock = { offsetMs: 0, lastTaken: -Infinity, odd: null };
 
-export interface Admission {
-  intake: Intake;
+export interface ValidatedFix {
+  clock: FixClock;
   /** Null when the fix is dropped. */
   fix: Fix | null;
   isLive: boolean;
@@ -38,15 +38,15 @@ function known(value: number | null, limit: number): number | null {
   return value !== null && value >= 0 && value <= limit ? value : null;
 }
 
-function clean({ coords }: RawFix, at: number): Fix {
+function clean({ coords }: RawFix, timeMs: number): Fix {
   return {
     lat: coords.latitude,
     lon: coords.longitude,
     // Android reports an unknown accuracy as 0.
     accuracyM: known(coords.accuracy, Number.MAX_VALUE) || null,
-    speedMs: known(coords.speed, MAX_SPEED_MS),
+    speedMps: known(coords.speed, MAX_SPEED_MPS),
     courseDeg: known(coords.heading, 360),
-    at,
+    timeMs,
   };
 }
 
@@ -57,20 +57,21 @@ function keepsTime(earlier: Stamp, later: Stamp): boolean {
   return waited >= MIN_BEAT_MS && slip <= Math.min(waited / 2, MAX_LEAD_MS);
 }
 
-export function admit(intake: Intake, raw: RawFix, now: number): Admission {
+export function validateFix(clock: FixClock, raw: RawFix, now: number): ValidatedFix {
   const taken = raw.timestamp;
   const fix = clean(raw, now);
-  if (!Number.isFinite(taken) || !isOnEarth(fix)) return { intake, fix: null, isLive: false };
+  if (!Number.isFinite(taken) || !isOnEarth(fix)) return { clock, fix: null, isLive: false };
 
   const stamp = { taken, received: now };
-  const delay = now - taken - intake.offsetMs;
-  const isNewer = taken > intake.lastTaken;
+  const delay = now - taken - clock.offsetMs;
+  const isNewer = taken > clock.lastTaken;
   if (isNewer && delay <= MAX_DELAY_MS && delay >= -MAX_LEAD_MS) {
-    return { intake: { offsetMs: intake.offsetMs, lastTaken: taken, odd: null }, fix, isLive: true };
+    return { clock: { offsetMs: clock.offsetMs, lastTaken: taken, odd: null }, fix, isLive: true };
   }
-  if (intake.odd && keepsTime(intake.odd, stamp)) {
-    return { intake: { offsetMs: now - taken, lastTaken: taken, odd: null }, fix, isLive: true };
+  if (clock.odd && keepsTime(clock.odd, stamp)) {
+    return { clock: { offsetMs: now - taken, lastTaken: taken, odd: null }, fix, isLive: true };
   }
-  const cached = isNewer && delay > 0 ? { ...fix, speedMs: null, courseDeg: null, at: now - delay } : null;
-  return { intake: { ...intake, odd: stamp }, fix: cached, isLive: false };
+  const cached =
+    isNewer && delay > 0 ? { ...fix, speedMps: null, courseDeg: null, timeMs: now - delay } : null;
+  return { clock: { ...clock, odd: stamp }, fix: cached, isLive: false };
 }

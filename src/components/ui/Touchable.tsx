@@ -4,11 +4,11 @@ import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewSt
 
 import { TOUCH } from '@/theme/metrics';
 
-export interface TouchProps extends Omit<PressableProps, 'style'> {
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Touch({ style, disabled, ...rest }: TouchProps): ReactElement {
+export function Touchable({ style, disabled, ...rest }: TouchableProps): ReactElement {
   return (
     <Pressable
       role="button"

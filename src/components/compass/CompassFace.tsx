@@ -4,18 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Text } from 'react-native-svg';
 
 import { usePalette, useStrings } from '@/hooks/usePreferences';
-import { useSighting } from '@/hooks/useSighting';
+import { usePlaceMetrics } from '@/hooks/usePlaceMetrics';
 import { SVG_FONT } from '@/theme/font';
 import type { Place } from '@/types/place';
 
-import { Arrow, Pointer } from '../position/Pointer';
+import { Arrow, RotatingView } from '../position/RotatingView';
 import { Label } from '../ui/Label';
 
 function Needle({ place, size }: { place: Place; size: number }): ReactElement {
-  const { direction, hasArrow, isOld } = useSighting(place, (seen) => ({
-    direction: seen.direction,
-    hasArrow: seen.hasArrow,
-    isOld: seen.isOld,
+  const { direction, hasArrow, isOld } = usePlaceMetrics(place, (metrics) => ({
+    direction: metrics.direction,
+    hasArrow: metrics.hasArrow,
+    isOld: metrics.isOld,
   }));
   return hasArrow ? (
     <Arrow target={place} size={size} isDimmed={isOld} testID="compass-needle" />
@@ -26,12 +26,12 @@ function Needle({ place, size }: { place: Place; size: number }): ReactElement {
   );
 }
 
-export function Rose({ place, size }: { place?: Place; size: number }): ReactElement {
+export function CompassFace({ place, size }: { place?: Place; size: number }): ReactElement {
   const palette = usePalette();
   const { points } = useStrings();
   return (
-    <View style={[styles.rose, { width: size, height: size }]}>
-      <Pointer style={StyleSheet.absoluteFill}>
+    <View style={[styles.face, { width: size, height: size }]}>
+      <RotatingView style={StyleSheet.absoluteFill}>
         <Svg width={size} height={size} viewBox="-50 -50 100 100">
           <Circle r={48} fill={palette.card} stroke={palette.raised} strokeWidth={2} />
           {points.map((name, index) => {
@@ -61,7 +61,7 @@ export function Rose({ place, size }: { place?: Place; size: number }): ReactEle
             );
           })}
         </Svg>
-      </Pointer>
+      </RotatingView>
       <View>
         {place ? (
           <Needle place={place} size={size * 0.62} />
@@ -75,5 +75,5 @@ export function Rose({ place, size }: { place?: Place; size: number }): ReactEle
 
 const styles = StyleSheet.create({
   // Clipped, since the turning card's corners would otherwise widen the page.
-  rose: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  face: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
 });

@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { COLUMN } from '@/theme/metrics';
 import { BROWSER_TEXT_SCALE } from '@/theme/font';
 
-export interface Room {
+export interface Layout {
   textScale: number;
   /** Landscape, with room for two columns. */
   isWide: boolean;
@@ -12,7 +12,7 @@ export interface Room {
   column: number;
 }
 
-export function useRoom(): Room {
+export function useLayout(): Layout {
   const { width, height, fontScale } = useWindowDimensions();
   const textScale = fontScale * BROWSER_TEXT_SCALE;
   const isWide = width > height && width >= 560;

@@ -1,15 +1,15 @@
 /** A link that matches no route. */
 import type { ReactElement } from 'react';
 
-import { DeadEnd } from '@/components/frame/DeadEnd';
+import { NotFoundMessage } from '@/components/frame/NotFoundMessage';
 import { Screen } from '@/components/frame/Screen';
 import { useStrings } from '@/hooks/usePreferences';
 
-export function LostScreen(): ReactElement {
+export function NotFoundScreen(): ReactElement {
   const { trouble, appName } = useStrings();
   return (
     <Screen title={appName}>
-      <DeadEnd title={trouble.missingTitle} hint={trouble.missingHint} />
+      <NotFoundMessage title={trouble.missingTitle} hint={trouble.missingHint} />
     </Screen>
   );
 }

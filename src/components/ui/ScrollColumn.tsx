@@ -4,11 +4,17 @@ import { ScrollView, StyleSheet, type ViewStyle } from 'react-native';
 
 import { COLUMN, space } from '@/theme/metrics';
 
-import { Cluster } from './Panel';
+import { WrapRow } from './Panel';
 
 export const CENTRED: ViewStyle = { width: '100%', maxWidth: COLUMN, alignSelf: 'center' };
 
-export function Column({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }): ReactElement {
+export function ScrollColumn({
+  children,
+  ref,
+}: {
+  children: ReactNode;
+  ref?: Ref<ScrollView>;
+}): ReactElement {
   return (
     <ScrollView ref={ref} keyboardShouldPersistTaps="handled" contentContainerStyle={[CENTRED, styles.body]}>
       {children}
@@ -17,7 +23,7 @@ export function Column({ children, ref }: { children: ReactNode; ref?: Ref<Scrol
 }
 
 export function BottomBar({ children }: { children: ReactNode }): ReactElement {
-  return <Cluster style={[CENTRED, styles.bar]}>{children}</Cluster>;
+  return <WrapRow style={[CENTRED, styles.bar]}>{children}</WrapRow>;
 }
 
 const styles = StyleSheet.create({

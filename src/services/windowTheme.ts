@@ -1,6 +1,6 @@
 /** Colours the window behind the app, which shows while the phone rotates. */
 import { setBackgroundColorAsync } from 'expo-system-ui';
 
-export function dressWindow(colour: string, _look: 'light' | 'dark', _language: string): void {
+export function applyWindowTheme(colour: string, _colorMode: 'light' | 'dark', _language: string): void {
   setBackgroundColorAsync(colour).catch(() => {});
 }

@@ -12,21 +12,21 @@ import { POOR_ACCURACY_M } from '@/utils/speed/limits';
 
 import { useSetting, useStrings } from './usePreferences';
 
-interface TakenFix {
+interface CapturedFix {
   fix: Fix;
   /** What the user must be told before it is saved; null when there is nothing to tell. */
   ageWarning: string | null;
   accuracyWarning: string | null;
 }
 
-interface FixTaker {
+interface PositionCapture {
   isWaiting: boolean;
   /** Null when cancelled, or when there is no position and the user has been told why. */
-  take: () => Promise<TakenFix | null>;
+  take: () => Promise<CapturedFix | null>;
   cancel: () => void;
 }
 
-export function useFixTaker(): FixTaker {
+export function usePositionCapture(): PositionCapture {
   const strings = useStrings();
   const unit = useSetting('unit');
   const [isWaiting, setWaiting] = useState(false);
@@ -34,7 +34,7 @@ export function useFixTaker(): FixTaker {
   const cancel = useCallback(() => wait.current?.abort(), []);
   useFocusEffect(useCallback(() => cancel, [cancel]));
 
-  async function take(): Promise<TakenFix | null> {
+  async function take(): Promise<CapturedFix | null> {
     cancel();
     let fresh = currentFreshFix();
     const barred = (): 'denied' | 'off' | null => {
@@ -49,7 +49,7 @@ export function useFixTaker(): FixTaker {
       if (controller.signal.aborted) return null;
     }
 
-    const fix = fresh ?? usePositionStore.getState().from;
+    const fix = fresh ?? usePositionStore.getState().origin;
     if (!fix) {
       const reason = barred();
       const body = reason ? strings.access[reason] : strings.fix.none;
@@ -59,7 +59,7 @@ export function useFixTaker(): FixTaker {
     const accuracyM = fix.accuracyM ?? 0;
     return {
       fix,
-      ageWarning: fresh ? null : strings.fix.old(formatAge(Date.now() - fix.at, strings.time)),
+      ageWarning: fresh ? null : strings.fix.old(formatAge(Date.now() - fix.timeMs, strings.time)),
       accuracyWarning: accuracyM > POOR_ACCURACY_M ? strings.fix.poor(formatShort(accuracyM, unit)) : null,
     };
   }

@@ -7,11 +7,11 @@ import Svg, { Path } from 'react-native-svg';
 import { usePalette } from '@/hooks/usePreferences';
 import { facingDegrees } from '@/stores/facing';
 import { type PositionState, usePositionStore } from '@/stores/position';
-import { createTurningAngle } from '@/stores/turningAngle';
+import { createAnimatedAngle } from '@/stores/animatedAngle';
 import type { Point } from '@/types/position';
 import { bearingDeg } from '@/utils/geo/sphere';
 
-interface PointerProps {
+interface RotatingViewProps {
   /** North when absent. */
   target?: Point;
   style?: StyleProp<ViewStyle>;
@@ -22,14 +22,14 @@ interface PointerProps {
 /** A near place drifts a few degrees on each fix. Easing that would draw 18 frames to move a tip by two pixels. */
 const EASE_FROM_DEG = 10;
 
-function bearingTo(target: Point | undefined, { from }: PositionState): number {
-  return target && from ? bearingDeg(from, target) : 0;
+function bearingTo(target: Point | undefined, { origin }: PositionState): number {
+  return target && origin ? bearingDeg(origin, target) : 0;
 }
 
-export function Pointer({ target, style, testID, children }: PointerProps): ReactElement {
+export function RotatingView({ target, style, testID, children }: RotatingViewProps): ReactElement {
   // A new target gets a new angle, so that a recycled row does not swing round from the last place.
   const { degrees, turnTo } = useMemo(
-    () => createTurningAngle(bearingTo(target, usePositionStore.getState()), EASE_FROM_DEG),
+    () => createAnimatedAngle(bearingTo(target, usePositionStore.getState()), EASE_FROM_DEG),
     [target],
   );
   useEffect(() => {
@@ -48,7 +48,7 @@ export function Pointer({ target, style, testID, children }: PointerProps): Reac
   );
 }
 
-interface ArrowProps extends Pick<PointerProps, 'target' | 'testID'> {
+interface ArrowProps extends Pick<RotatingViewProps, 'target' | 'testID'> {
   size: number;
   isDimmed?: boolean;
 }
@@ -56,10 +56,10 @@ interface ArrowProps extends Pick<PointerProps, 'target' | 'testID'> {
 export function Arrow({ size, isDimmed, ...pointer }: ArrowProps): ReactElement {
   const palette = usePalette();
   return (
-    <Pointer {...pointer}>
+    <RotatingView {...pointer}>
       <Svg width={size} height={size} viewBox="0 0 24 24">
         <Path d="M12 1 19 21 12 16.8 5 21Z" fill={isDimmed ? palette.faint : palette.accent} />
       </Svg>
-    </Pointer>
+    </RotatingView>
   );
 }

@@ -7,23 +7,23 @@ import { useStrings } from '@/hooks/usePreferences';
 import { usePlacesStore } from '@/stores/places';
 
 import { ActionButton } from '../ui/ActionButton';
-import { Blank, Busy } from '../ui/Blank';
+import { EmptyState, Spinner } from '../ui/EmptyState';
 
-export function NoRows(): ReactElement | null {
+export function EmptyList(): ReactElement | null {
   const { list, display } = useStrings();
   const { value, isLoaded } = usePlacesStore();
   const isReading = useIsReadingPlaces();
   if (value.length > 0) {
     return (
-      <Blank icon="eye-off-outline" title={list.hiddenTitle} hint={list.hiddenHint}>
+      <EmptyState icon="eye-off-outline" title={list.hiddenTitle} hint={list.hiddenHint}>
         <ActionButton
           label={display.title}
           emphasis="tinted"
           onPress={() => router.navigate('/settings/display')}
         />
-      </Blank>
+      </EmptyState>
     );
   }
-  if (!isLoaded) return isReading ? <Busy /> : null;
-  return <Blank icon="location-outline" title={list.emptyTitle} hint={list.emptyHint} />;
+  if (!isLoaded) return isReading ? <Spinner /> : null;
+  return <EmptyState icon="location-outline" title={list.emptyTitle} hint={list.emptyHint} />;
 }

@@ -1,0 +1,38 @@
+/** A whole-row checkbox, or one radio button of a list. */
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Label } from './Label';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface CheckRowProps extends TouchableProps {
+  label: string;
+  isChecked: boolean;
+  kind?: 'checkbox' | 'radio';
+}
+
+const MARKS: Record<'checkbox' | 'radio', [IconName, IconName]> = {
+  checkbox: ['square-outline', 'checkbox'],
+  radio: ['radio-button-off', 'radio-button-on'],
+};
+
+export function CheckRow({
+  label,
+  isChecked,
+  kind = 'checkbox',
+  style,
+  ...rest
+}: CheckRowProps): ReactElement {
+  return (
+    <Touchable role={kind} aria-checked={isChecked} aria-label={label} style={[styles.row, style]} {...rest}>
+      <Icon name={MARKS[kind][Number(isChecked)]} size={24} tone={isChecked ? 'accent' : 'second'} />
+      <Label style={styles.label}>{label}</Label>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  label: { flex: 1 },
+});
