@@ -9,6 +9,7 @@ import type { Fix } from '@/types/position';
 import { formatShort } from '@/utils/format/distance';
 import { formatAge } from '@/utils/format/time';
 import { POOR_ACCURACY_M } from '@/utils/speed/limits';
+import { isBlocked } from '@/utils/access';
 
 import { useSetting, useStrings } from './usePreferences';
 
@@ -39,7 +40,7 @@ export function usePositionCapture(): PositionCapture {
     let fresh = currentFreshFix();
     const barred = (): 'denied' | 'off' | null => {
       const { access } = usePositionStore.getState();
-      return access === 'denied' || access === 'off' ? access : null;
+      return isBlocked(access) ? access : null;
     };
     if (!fresh && !barred()) {
       const controller = (wait.current = new AbortController());

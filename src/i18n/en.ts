@@ -1,8 +1,6 @@
 /** English. Its shape is the type that every other language must fill. */
 import type { TimeWords } from '@/types/words';
 
-const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
-
 const time: TimeWords = {
   underMinute: '< 1 min',
   seconds: (count) => `${count} s`,
@@ -12,7 +10,7 @@ const time: TimeWords = {
   hoursMinutes: (hours, minutes) => `${hours} h ${minutes} min`,
   twelveHour: (clock, isAfternoon) => `${clock} ${isAfternoon ? 'PM' : 'AM'}`,
   weekdays: ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'],
-  date: (day, month, year) => `${day} ${MONTHS[month]}${year ? ` ${year}` : ''}`,
+  locale: 'en',
 };
 
 const points = 'N NNE NE ENE E ESE SE SSE S SSW SW WSW W WNW NW NNW'.split(' ');

@@ -13,7 +13,7 @@ export const ja: Strings = {
     hoursMinutes: (hours, minutes) => `${hours}時間${minutes}分`,
     twelveHour: (clock, isAfternoon) => `${isAfternoon ? '午後' : '午前'}${clock.replace(/^12:/, '0:')}`,
     weekdays: ['日曜', '月曜', '火曜', '水曜', '木曜', '金曜', '土曜'],
-    date: (day, month, year) => `${year ? `${year}年` : ''}${month + 1}月${day}日`,
+    locale: 'ja',
   },
   points: '北 北北東 北東 東北東 東 東南東 南東 南南東 南 南南西 南西 西南西 西 西北西 北西 北北西'.split(
     ' ',

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Screen } from '@/components/frame/Screen';
 import { ChecklistRow } from '@/components/settings/ChecklistRow';
 import { ManualOrder } from '@/components/settings/ManualOrder';
-import { type Surface, SURFACES } from '@/components/settings/surfaces';
+import { type Surface, SURFACES } from '@/utils/places/surfaces';
 import { CENTRED } from '@/components/ui/ScrollColumn';
 import { Label } from '@/components/ui/Label';
 import { Options } from '@/components/ui/Options';

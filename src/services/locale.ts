@@ -2,7 +2,7 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
 export interface DeviceLocale {
-  /** Most preferred first. */
+  /** Language tags such as `en-US`, most preferred first. */
   languages: string[];
   region: string | null;
   is24Hour: boolean;
@@ -15,7 +15,7 @@ export function readLocale(): DeviceLocale {
     getCalendars()[0].uses24hourClock ??
     !new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions().hour12;
   return {
-    languages: locales.map((locale) => locale.languageCode ?? ''),
+    languages: locales.map((locale) => locale.languageTag),
     region: locales[0].regionCode,
     is24Hour,
   };

@@ -6,6 +6,7 @@ import type { Point } from '@/types/position';
 import type { Order } from '@/types/settings';
 import { distanceM } from '@/utils/geo/sphere';
 import { keepNearestFirst, sortPlaces } from '@/utils/places/order';
+import { shownOn, SURFACES } from '@/utils/places/surfaces';
 
 import { usePlacesStore } from './places';
 import { usePositionStore } from './position';
@@ -26,7 +27,7 @@ let lastInputs: { saved: Place[]; order: Order; from: Point | null } | null = nu
 
 export function updateListOrder(): void {
   const saved = usePlacesStore.getState().value;
-  const order = useSettingsStore.getState().value.mainSort;
+  const order = useSettingsStore.getState().value[SURFACES.main.sort];
   const from = order === 'nearest' ? usePositionStore.getState().origin : null;
   const isSameList = lastInputs?.saved === saved && lastInputs.order === order;
   if (isSameList && (lastInputs?.from === from || holds.size > 0)) return;
@@ -35,12 +36,7 @@ export function updateListOrder(): void {
   const isShortMove = isSameList && from && lastInputs?.from && distanceM(lastInputs.from, from) < JUMP_M;
   const places = isShortMove
     ? keepNearestFirst(current, from)
-    : sortPlaces(
-        saved.filter(({ showOnMain }) => showOnMain),
-        order,
-        'manualOrder',
-        from,
-      );
+    : sortPlaces(shownOn('main', saved), order, SURFACES.main.rank, from);
   lastInputs = { saved, order, from };
   if (places !== current) useListOrderStore.setState({ places });
 }

@@ -6,7 +6,7 @@ import { createFakeStorage, failing, wait } from '../../tests/support/fakeStorag
 import { EIFFEL, LOUVRE, offset, place, scatter, serialized } from '../../tests/support/samples';
 
 vi.mock('expo-localization', () => ({
-  getLocales: () => [{ languageCode: 'en', regionCode: 'FR' }],
+  getLocales: () => [{ languageTag: 'en-GB', regionCode: 'FR' }],
   getCalendars: () => [{ uses24hourClock: true }],
 }));
 

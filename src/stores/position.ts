@@ -44,7 +44,7 @@ export const usePositionStore = create<PositionState>(() =>
 );
 
 export function updateTrip(
-  step: (trip: Trip, now: number) => Trip = (trip) => trip,
+  step: (trip: Trip, now: number) => Trip,
   access: Access | null = usePositionStore.getState().access,
 ): void {
   const now = Date.now();
@@ -52,6 +52,19 @@ export function updateTrip(
   const next = derive(access, step(previous.trip, now), previous, now);
   usePositionStore.setState(next);
   if (next.warning.hasFired && !previous.warning.hasFired) vibrateOnce();
+}
+
+/** Reads the trip again at the present time: the speed may have lapsed, and the position has aged. */
+export function advanceClock(): void {
+  updateTrip((trip) => trip);
+}
+
+/** Judges the speed on screen against the warning's limit, which may have changed. */
+export function updateWarning(): void {
+  const { warning, reading } = usePositionStore.getState();
+  const next = advanceWarning(warning, reading.speedMps, useSettingsStore.getState().value);
+  usePositionStore.setState({ warning: next });
+  if (next.hasFired && !warning.hasFired) vibrateOnce();
 }
 
 /** Clears the session's figures and returns the way to undo that. */

@@ -6,7 +6,7 @@ import type { Place, RouteEstimate } from '@/types/place';
 import type { Point } from '@/types/position';
 
 import { usePlacesStore } from './places';
-import { updateTrip, usePositionStore } from './position';
+import { advanceClock, usePositionStore } from './position';
 
 interface Road {
   estimate: RouteEstimate;
@@ -43,6 +43,6 @@ export async function fetchRoad({ id, lat, lon }: Place): Promise<void> {
     roads.delete(id);
   }
   // The estimate must not be younger than the moment at which the screen judges its age.
-  updateTrip();
+  advanceClock();
   pruneRoads(roads);
 }

@@ -6,7 +6,7 @@ import { updateFacing } from './facing';
 import { updateListOrder } from './listOrder';
 import { refreshLocale } from './locale';
 import { placesJournal, usePlacesStore } from './places';
-import { updateTrip, usePositionStore } from './position';
+import { updateWarning, usePositionStore } from './position';
 import { pruneRoads } from './roads';
 import { settingsJournal, useSettingsStore } from './settings';
 import { saveSnapshot, startSnapshots } from './snapshot';
@@ -20,8 +20,11 @@ export function startUp(): Unsubscribe {
       updateListOrder();
       pruneRoads();
     }),
-    // The warning and the order both follow the settings, and both follow from this update.
-    useSettingsStore.subscribe(({ value }, old) => value !== old.value && updateTrip()),
+    useSettingsStore.subscribe(({ value }, old) => {
+      if (value === old.value) return;
+      updateListOrder();
+      updateWarning();
+    }),
     usePositionStore.subscribe(() => {
       updateListOrder();
       updateFacing();

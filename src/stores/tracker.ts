@@ -5,10 +5,11 @@ import { locationService } from '@/services/location';
 import type { RawFix, Unsubscribe } from '@/types/position';
 import { SIGNAL_LOST_MS } from '@/utils/speed/limits';
 import { interrupt, receiveFix } from '@/utils/speed/trip';
+import { isAllowed } from '@/utils/access';
 
 import { useAppStore } from './app';
 import { setCompassRunning } from './facing';
-import { updateTrip, usePositionStore } from './position';
+import { advanceClock, updateTrip, usePositionStore } from './position';
 
 /** iOS can pause a watch without a word. Restarting more often would disturb a cold receiver. */
 const RESTART_AFTER_MS = 30_000;
@@ -30,7 +31,7 @@ function scheduleTick(): void {
   const { trip, reading, now } = usePositionStore.getState();
   const expiresInMs = trip.shown && reading.speedMps !== null ? trip.shown.until + 1 - now : TICK_MS;
   tickTimer = setTimeout(() => {
-    updateTrip();
+    advanceClock();
     scheduleTick();
     const since = (moment: number): number => Math.abs(Date.now() - moment);
     // In silence, check whether access has changed; `lastChecked` is null while the first prompt is up.
@@ -52,15 +53,14 @@ function syncWatchers(watch: 'keep' | 'restart' | 'stop'): Promise<void> {
   return syncLock.runExclusive(async () => {
     const known = usePositionStore.getState().access;
     const access = isInFront() ? await locationService.readAccess().catch(() => known) : known;
-    const isAllowed = access === 'granted' || access === 'approximate';
     if (access !== known) {
       updateTrip((trip) => {
         if (access === 'denied') return { ...interrupt(trip), position: null };
-        return isAllowed ? trip : interrupt(trip);
+        return isAllowed(access) ? trip : interrupt(trip);
       }, access);
     }
 
-    const isWanted = isInFront() && isAllowed;
+    const isWanted = isInFront() && isAllowed(access);
     if (!isWanted || watch !== 'keep') {
       stopWatch?.();
       stopWatch = null;

@@ -9,8 +9,8 @@ export interface TimeWords {
   hoursMinutes: (hours: number, minutes: number) => string;
   twelveHour: (time: string, isAfternoon: boolean) => string;
   weekdays: readonly string[];
-  /** `month` counts from 0; `year` is null in the current one. */
-  date: (day: number, month: number, year: number | null) => string;
+  /** The language tag by which dates are written, such as `en-US`. */
+  locale: string;
 }
 
 export interface RowWords {

@@ -7,6 +7,7 @@ import type { Settings } from '@/types/settings';
 import { formatDateTime } from '@/utils/format/time';
 import { sortPlaces } from '@/utils/places/order';
 import { distanceAndBearing } from '@/utils/places/metrics';
+import { shownOn, SURFACES } from '@/utils/places/surfaces';
 
 import { scheme } from './identity.json';
 
@@ -35,8 +36,8 @@ export function widgetContent(
   now: number,
 ): WidgetContent {
   const strings = stringsFor(settings.language, locale.languages);
-  const chosen = places.filter(({ showOnWidget }) => showOnWidget);
-  const first = sortPlaces(chosen, settings.widgetSort, 'widgetManualOrder', snapshot, settings.widgetMax);
+  const { sort, rank } = SURFACES.widget;
+  const first = sortPlaces(shownOn('widget', places), settings[sort], rank, snapshot, settings.widgetMax);
   return {
     title: strings.list.title,
     asOf: snapshot

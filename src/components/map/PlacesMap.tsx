@@ -8,6 +8,7 @@ import { canShowMapTiles } from '@/services/appInfo';
 import { useAppStore } from '@/stores/app';
 import { usePositionStore } from '@/stores/position';
 import { PALETTES } from '@/theme/palette';
+import { isAllowed } from '@/utils/access';
 
 import { PinPlot } from './PinPlot';
 import type { MapProps } from './types';
@@ -20,7 +21,7 @@ function TileMap({ places, actions }: MapProps): ReactElement {
   const latitudeDelta = Math.min(latSpan, 2 * (90 - Math.abs(lat)));
   const longitudeDelta = Math.min(lonSpan, 359);
   // Before permission, iOS would prompt for it here.
-  const isAllowed = usePositionStore(({ access }) => access === 'granted' || access === 'approximate');
+  const hasAccess = usePositionStore(({ access }) => isAllowed(access));
   const isInFront = useAppStore((state) => state.isInFront);
   const isStill = !actions;
 
@@ -32,7 +33,7 @@ function TileMap({ places, actions }: MapProps): ReactElement {
       style={styles.map}
       initialRegion={{ latitude: lat, longitude: lon, latitudeDelta, longitudeDelta }}
       userInterfaceStyle={colorMode}
-      showsUserLocation={isAllowed && isInFront && !isStill}
+      showsUserLocation={hasAccess && isInFront && !isStill}
       toolbarEnabled={false}
       liteMode={isStill}
       pointerEvents={isStill ? 'none' : 'auto'}

@@ -11,6 +11,7 @@ import type { Tone } from '@/theme/palette';
 import type { Unit } from '@/types/settings';
 import { formatShort } from '@/utils/format/distance';
 import { formatAge } from '@/utils/format/time';
+import { isBlocked } from '@/utils/access';
 
 import { Label } from '../ui/Label';
 
@@ -19,8 +20,7 @@ function describe(
   unit: Unit,
   { gps, time }: Strings,
 ): [string, Tone] {
-  if (!origin)
-    return access === 'denied' || access === 'off' ? [gps.none, 'danger'] : [gps.waiting, 'second'];
+  if (!origin) return isBlocked(access) ? [gps.none, 'danger'] : [gps.waiting, 'second'];
   if (signal === 'waiting') return [gps.waiting, 'second'];
   if (signal === 'lost') return [gps.lost, 'danger'];
   if (signal === 'old') return [gps.old(formatAge(now - origin.timeMs, time)), 'caution'];

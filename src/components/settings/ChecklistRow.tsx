@@ -8,7 +8,7 @@ import type { Place } from '@/types/place';
 
 import { Panel } from '../ui/Panel';
 import { CheckRow } from '../ui/CheckRow';
-import { type Surface, SURFACES } from './surfaces';
+import { type Surface, SURFACES } from '@/utils/places/surfaces';
 
 interface ChecklistRowProps {
   place: Place;

@@ -14,7 +14,7 @@ import { CENTRED } from '../ui/ScrollColumn';
 import { Icon } from '../ui/Icon';
 import { Label } from '../ui/Label';
 import { ChecklistRow } from './ChecklistRow';
-import { type Surface, SURFACES } from './surfaces';
+import { type Surface, SURFACES } from '@/utils/places/surfaces';
 
 const PAGE_SIZE = 24;
 /** Pages overlap, so that a place can be dragged from one into the next. */

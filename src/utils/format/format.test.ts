@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { stringsFor } from '@/i18n';
 import { en } from '@/i18n/en';
 import { ja } from '@/i18n/ja';
 
@@ -63,8 +64,17 @@ test('a clock time has its day when that is not today', () => {
   expect(formatClock(at(2027, 0, 6, 23, 59), now, true, en.time)).toBe('23:59');
   expect(formatClock(at(2027, 0, 7, 0, 5), now, false, en.time)).toBe('Thu 12:05 AM');
   expect(formatClock(at(2027, 0, 7, 12, 5), now, false, ja.time)).toBe('木曜 午後0:05');
-  expect(formatClock(at(2027, 0, 13, 9, 0), now, true, en.time)).toBe('13 Jan 09:00');
-  expect(formatClock(at(2028, 1, 2, 9, 0), now, true, en.time)).toBe('2 Feb 2028 09:00');
+});
+
+test.each([
+  ['system', ['en-GB'], '13 Jan 09:00', '2 Feb 2028 09:00'],
+  ['system', ['fr-FR', 'en-US'], 'Jan 13 09:00', 'Feb 2, 2028 09:00'],
+  ['ja', ['en-US'], '1月13日 09:00', '2028年2月2日 09:00'],
+])('with the language %s on a device set to %j, a date reads %s', (choice, tags, thisYear, nextYear) => {
+  const now = new Date(2027, 0, 6, 23, 50).getTime();
+  const dates = [new Date(2027, 0, 13, 9), new Date(2028, 1, 2, 9)];
+  const { time } = stringsFor(choice, tags);
+  expect(dates.map((date) => formatClock(+date, now, true, time))).toEqual([thisYear, nextYear]);
 });
 
 test('degrees have no exponent and no negative zero', () => {

@@ -32,11 +32,30 @@ function dayNumber(moment: Date): number {
   return Date.UTC(moment.getFullYear(), moment.getMonth(), moment.getDate()) / DAY_MS;
 }
 
+/** Intl is slow on a phone, so each formatter is built once and each day is written once. */
+const dateFormats = new Map<string, Intl.DateTimeFormat>();
+const dateTexts = new Map<string, string>();
+
+function cached<Value>(cache: Map<string, Value>, key: string, create: () => Value): Value {
+  if (!cache.has(key)) cache.set(key, create());
+  return cache.get(key)!;
+}
+
+function formatDay(day: number, hasYear: boolean, locale: string): string {
+  const year = hasYear ? 'numeric' : undefined;
+  // The day is already the local one. In UTC, a formatter outlasts a change of time zone.
+  const createFormat = (): Intl.DateTimeFormat =>
+    new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'short', year, timeZone: 'UTC' });
+  return cached(dateTexts, `${locale} ${year} ${day}`, () =>
+    cached(dateFormats, `${locale} ${year}`, createFormat).format(day * DAY_MS),
+  );
+}
+
 /** The date and local time, with the year when that is not the year of `now`. */
 export function formatDateTime(at: number, now: number, is24Hour: boolean, words: TimeWords): string {
   const moment = new Date(at);
-  const year = moment.getFullYear() === new Date(now).getFullYear() ? null : moment.getFullYear();
-  return `${words.date(moment.getDate(), moment.getMonth(), year)} ${timeOfDay(moment, is24Hour, words)}`;
+  const hasYear = moment.getFullYear() !== new Date(now).getFullYear();
+  return `${formatDay(dayNumber(moment), hasYear, words.locale)} ${timeOfDay(moment, is24Hour, words)}`;
 }
 
 /** The local time: alone today, with the weekday in the coming six days, otherwise with the date. */

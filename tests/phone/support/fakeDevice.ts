@@ -49,7 +49,7 @@ jest.mock('expo-screen-orientation', () => {
 });
 
 jest.mock('expo-localization', () => ({
-  getLocales: () => [{ languageCode: mockDevice.language, regionCode: 'FR' }],
+  getLocales: () => [{ languageTag: mockDevice.language, regionCode: 'FR' }],
   getCalendars: () => [{ uses24hourClock: true }],
 }));
 
@@ -58,7 +58,11 @@ jest.mock('expo-network', () => ({
 }));
 
 jest.mock('expo-clipboard', () => ({
-  setStringAsync: async (text) => Boolean((mockDevice.clipboard = text)),
+  setStringAsync: async (text) => !mockDevice.isClipboardRefused && Boolean((mockDevice.clipboard = text)),
+}));
+
+jest.mock('expo-speech', () => ({
+  speak: (text, { language }) => void mockDevice.spoken.push({ text, language }),
 }));
 
 jest.mock('expo-keep-awake', () => ({

@@ -13,6 +13,7 @@ export function fakeNativeModules() {
     Linking,
     NativeModules,
     Platform,
+    Share,
     TurboModuleRegistry,
     Vibration,
   } = require('react-native');
@@ -24,6 +25,7 @@ export function fakeNativeModules() {
     return { remove: () => device.appStateListeners.delete(listener) };
   };
   Vibration.vibrate = () => void (device.vibrations += 1);
+  Share.share = async (content) => (device.shared.push(content), { action: 'sharedAction' });
   Linking.canOpenURL = async () => device.hasNavigationApp;
   Linking.openURL = Linking.sendIntent = async (url) => void device.opened.push(url);
   Linking.openSettings = async () => void device.opened.push('app settings');

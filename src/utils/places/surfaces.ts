@@ -1,4 +1,5 @@
 /** The two surfaces that list places, and the fields that belong to each. */
+import type { Place } from '@/types/place';
 
 export const SURFACES = {
   main: { sort: 'mainSort', rank: 'manualOrder', flag: 'showOnMain' },
@@ -6,3 +7,8 @@ export const SURFACES = {
 } as const;
 
 export type Surface = keyof typeof SURFACES;
+
+export function shownOn(surface: Surface, places: readonly Place[]): Place[] {
+  const { flag } = SURFACES[surface];
+  return places.filter((place) => place[flag]);
+}
