@@ -1,0 +1,26 @@
+/** Place detail, in English. */
+export const detailStrings = {
+  detail: {
+    title: 'Place',
+    eta: 'Travel time',
+    arrival: 'Arrival',
+    bearing: 'Bearing',
+    travel: 'Travel distance',
+    estimated: 'est.',
+    navigate: 'Navigate',
+    routeEstimate: 'Driving route estimate',
+    edit: 'Edit',
+    markVisited: 'Mark visited',
+    coordinates: 'Coordinates',
+    note: 'Note',
+    visits: 'Visits',
+    neverVisited: 'Not visited yet',
+    visited: (count: number, when: string): string => `${count} · last on ${when}`,
+    copy: 'Copy',
+    copied: 'Copied',
+    copyFailed: 'Could not copy. Select the coordinates and copy them by hand.',
+    noNavigator: 'No navigation app could open this place',
+    goneTitle: 'This place is not saved here',
+    goneHint: 'It may have been deleted.',
+  },
+};

@@ -1,0 +1,30 @@
+/** English. Its shape is the type that every other language must fill. */
+import { commonStrings } from './common';
+import { compassStrings } from './compass';
+import { destinationStrings } from './destination';
+import { detailStrings } from './detail';
+import { formStrings } from './form';
+import { helpStrings } from './help';
+import { listStrings } from './list';
+import { mapStrings } from './map';
+import { positionStrings } from './position';
+import { settingsStrings } from './settings';
+import { speedStrings } from './speed';
+import { widgetStrings } from './widget';
+
+export const en = {
+  ...commonStrings,
+  ...compassStrings,
+  ...destinationStrings,
+  ...detailStrings,
+  ...formStrings,
+  ...helpStrings,
+  ...listStrings,
+  ...mapStrings,
+  ...positionStrings,
+  ...settingsStrings,
+  ...speedStrings,
+  ...widgetStrings,
+};
+
+export type Strings = typeof en;

@@ -1,0 +1,28 @@
+/** The state of the position, in English. */
+export const positionStrings = {
+  gps: {
+    none: 'No location',
+    waiting: 'Waiting for GPS',
+    good: 'GPS',
+    weak: 'Weak GPS',
+    lost: 'Signal lost',
+    old: (age: string): string => `Position ${age} old`,
+  },
+  access: {
+    denied: 'Location permission is denied, so there are no distances.',
+    off: 'Location is switched off on this device.',
+    approximate: 'Precise location is off. Distances may be far out.',
+    remedies: { denied: 'Location settings', off: 'Switch it on', approximate: 'Use precise location' },
+    inBrowser: 'Allow location in this site’s settings in your browser.',
+  },
+  fix: {
+    waiting: 'Waiting for GPS…',
+    noneTitle: 'No position',
+    none: 'There is no GPS fix yet. Move under open sky and try again.',
+    poor: (accuracy: string): string => `This position is only accurate to ±${accuracy}.`,
+    old: (age: string): string => `There is no GPS fix here. The last position is ${age} old.`,
+    oldTitle: 'Use the last position?',
+    useOld: 'Use it',
+    accuracy: (accuracy: string): string => `Accuracy ±${accuracy}`,
+  },
+};

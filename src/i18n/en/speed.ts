@@ -1,0 +1,25 @@
+/** The speedometer, in English. */
+export const speedStrings = {
+  speed: {
+    title: 'Speedometer',
+    max: 'Max',
+    average: 'Average',
+    distance: 'Distance',
+    moving: 'Moving',
+    reset: 'Reset',
+    undo: 'Undo reset',
+    warn: 'Warn at',
+    warnAt: (limit: string): string => `Warn at ${limit}`,
+    warnTitle: 'Speed warning',
+    warnHint: 'Above this speed the digits turn red and the phone vibrates once.',
+    warnOff: 'Turn off',
+    warnSet: 'Set',
+    lower: (step: number): string => `${step} lower`,
+    higher: (step: number): string => `${step} higher`,
+    over: 'Over the limit',
+    mirror: 'Mirror',
+    leaveMirror: 'Leave the mirrored view',
+    spoken: (speed: string, unit: string): string => `${speed} ${unit}`,
+    spokenUnknown: 'Speed unknown',
+  },
+};

@@ -1,0 +1,63 @@
+/** Words that every screen shares, in Japanese. */
+import type { commonStrings as english } from '../en/common';
+
+export const commonStrings: typeof english = {
+  code: 'ja',
+  appName: 'Distance Direction Finder',
+  time: {
+    underMinute: '1分未満',
+    seconds: (count) => `${count}秒`,
+    minutes: (count) => `${count}分`,
+    hours: (count) => `${count}時間`,
+    days: (count) => `${count}日`,
+    hoursMinutes: (hours, minutes) => `${hours}時間${minutes}分`,
+    twelveHour: (clock, isAfternoon) => `${isAfternoon ? '午後' : '午前'}${clock.replace(/^12:/, '0:')}`,
+    weekdays: ['日曜', '月曜', '火曜', '水曜', '木曜', '金曜', '土曜'],
+    locale: 'ja',
+  },
+  points: '北 北北東 北東 東北東 東 東南東 南東 南南東 南 南南西 南西 西南西 西 西北西 北西 北北西'.split(
+    ' ',
+  ),
+  spokenDirection: (label) => label,
+  here: 'ここ',
+  common: {
+    back: '戻る',
+    cancel: 'キャンセル',
+    close: '閉じる',
+    ok: 'OK',
+    retry: '再試行',
+    save: '保存',
+    loading: '読み込み中',
+    toList: '場所の一覧へ',
+    simulated: 'サンプルの場所を使った模擬走行です。何も保存されません。',
+  },
+  modes: { car: '車', bike: '自転車', hike: '登山', walk: '徒歩' },
+  orders: { nearest: '近い順', alpha: '名前順', visits: '訪問回数順', manual: '手動' },
+  units: { km: 'キロメートル', mi: 'マイル' },
+  spokenSpeedUnits: { km: 'キロメートル', mi: 'マイル' },
+  categories: {
+    home: '自宅',
+    work: '職場',
+    car: '車',
+    fishing: '釣り',
+    hunting: '狩猟',
+    golf: 'ゴルフ',
+    cache: '宝探し',
+    other: 'その他',
+  },
+  storage: {
+    slow: '保存データの読み込みに時間がかかっています。今追加した内容は残ります。',
+    unreadable: '保存データを読み込めませんでした。データはそのままで、今追加した内容も残ります。',
+    newer: '新しいバージョンで保存されたデータです。アプリを更新してください。今追加した内容は残ります。',
+    unwritten: '最新の変更をまだ保存できていません。空き容量を確保してください。自動で再試行します。',
+    damaged: '保存データの一部が壊れていました。読み込めた分を表示し、元のデータは端末に残しています。',
+    fullTitle: '保存できません',
+    full: '保存できるのは2,000件または1.8 MBまでです。場所を削除してからやり直してください。',
+  },
+  trouble: {
+    missingTitle: 'ページが見つかりません',
+    missingHint: 'このリンク先はアプリにありません。',
+    crashTitle: '問題が発生しました',
+    crashHint: '保存した場所に影響はありません。',
+  },
+};

@@ -1,0 +1,52 @@
+/** Add and Edit place, in Japanese. */
+import type { formStrings as english } from '../en/form';
+
+export const formStrings: typeof english = {
+  form: {
+    editTitle: '場所を編集',
+    how: '位置の指定方法',
+    tabs: { address: '住所', coords: '座標', current: '現在地' },
+    address: '住所',
+    search: '検索',
+    searching: '検索中…',
+    matches: '候補',
+    noMatches: '見つかりません。住所をもっと詳しく入力してください',
+    failures: {
+      offline: '住所の検索には通信が必要です',
+      permission: 'Androidで住所を検索するには、位置情報の許可が必要です。',
+      unsupported: '住所の検索はスマートフォン版で使えます。ここでは座標か現在地を使ってください。',
+    },
+    allow: '許可',
+    typeAddress: '検索する住所を入力してください。',
+    pickAddress: '住所を検索して、候補を選んでください。',
+    takeFix: '現在地を使う',
+    needFix: '先に現在地を取得してください。',
+    axes: { lat: '緯度', lon: '経度' },
+    coordinatesHint: '十進数か度分秒で入力します。緯度と経度をまとめて貼り付けることもできます。',
+    problems: {
+      missing: (axis) => `${axis}を入力してください。`,
+      unreadable: () => '座標として読めません。例: 35.6586、35°39\'31"N',
+      range: (axis, limit) => `${axis}は−${limit}から${limit}の範囲で入力してください。`,
+      sixty: () => '分と秒は60未満にしてください。',
+      signClash: () => '符号と方角が食い違っています。どちらか一方にしてください。',
+      wrongAxis: () => '緯度にはNかS、経度にはEかWを使います。',
+      ambiguous: () => '複数の読み方ができます。緯度と経度を別々の欄に入力してください。',
+      link: () => 'これはウェブのリンクです。そのページから座標をコピーしてください。',
+      twoPositions: () =>
+        'この欄に緯度と経度の両方があります。もう一方の欄を空にするか、片方だけ残してください。',
+    },
+    name: '名前',
+    nameMissing: '名前を入力してください。',
+    tooLong: (count, limit) => `${count}文字あります。上限は${limit}文字です。`,
+    note: 'メモ（任意）',
+    category: 'アイコン',
+    showOnMain: 'メイン画面に表示',
+    showOnWidget: 'ウィジェットに表示',
+    delete: '削除',
+    deleteTitle: (name) => `「${name}」を削除しますか？`,
+    deleteBody: 'この操作は元に戻せません。',
+    discardTitle: '変更を破棄しますか？',
+    discard: '破棄',
+    keepEditing: '編集を続ける',
+  },
+};

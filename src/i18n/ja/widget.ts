@@ -1,0 +1,10 @@
+/** The widget, in Japanese. */
+import type { widgetStrings as english } from '../en/widget';
+
+export const widgetStrings: typeof english = {
+  widget: {
+    empty: 'アプリで場所を追加すると、ここに表示されます。',
+    asOf: (when) => `${when} 時点`,
+    noPosition: '位置情報なし',
+  },
+};
