@@ -5,7 +5,7 @@ const project = (platform) => {
     preset: `jest-expo/${platform}`,
     displayName: platform,
     testMatch: [`<rootDir>/tests/phone/*.test.ts`],
-    setupFiles: ['<rootDir>/tests/phone/support/fakeDevice.ts'],
+    setupFiles: ['fakeDevice', 'fakeFiles'].map((name) => `<rootDir>/tests/phone/support/${name}.ts`),
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
       '^@assets/(.*)$': '<rootDir>/assets/$1',

@@ -6,7 +6,6 @@ import { ask } from '@/stores/question';
 
 import { usePositionCapture } from './usePositionCapture';
 import { useStrings } from './usePreferences';
-import { useListFullAlert } from './useListFullAlert';
 
 /** The button becomes Find car at once, so the second half of a double tap must land on nothing. */
 const DOUBLE_TAP_MS = 500;
@@ -21,7 +20,6 @@ interface Parking {
 export function useParking(): Parking {
   const { car, common } = useStrings();
   const { isWaiting, take, cancel } = usePositionCapture();
-  const alertListFull = useListFullAlert();
   const parkedAt = useRef(0);
   const hasJustParked = (): boolean => Math.abs(Date.now() - parkedAt.current) < DOUBLE_TAP_MS;
 
@@ -37,8 +35,8 @@ export function useParking(): Parking {
       cancel: common.cancel,
     };
     if ((isReplacing || doubts) && !(await ask(question))) return;
-    if (!parkCar(taken.fix, car.name)) alertListFull();
-    else if (!isReplacing) parkedAt.current = Date.now();
+    parkCar(taken.fix, car);
+    if (!isReplacing) parkedAt.current = Date.now();
   }
 
   return { isWaiting, park, cancel, hasJustParked };

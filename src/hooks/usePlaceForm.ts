@@ -6,9 +6,7 @@ import type { Category, Place, PlaceDetails, PlaceLocation } from '@/types/place
 import { formatDegreesBriefly } from '@/utils/format/coordinates';
 import { type ParsedCoordinates, parseCoordinates } from '@/utils/geo/parseCoordinates';
 import { cleanName, cleanNote, nameProblem, noteProblem } from '@/utils/places/details';
-
-export const FORM_TABS = ['address', 'coords', 'current'] as const;
-type FormTab = (typeof FORM_TABS)[number];
+import type { FormTab } from '@/types/settings';
 
 interface Draft {
   query: string;

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Screen } from '@/components/frame/Screen';
+import { EraseDamagedRow } from '@/components/frame/StorageNotice';
 import { ModeOptions } from '@/components/places/ModeOptions';
 import { ModeSpeedField } from '@/components/settings/ModeSpeedField';
 import { ScrollColumn } from '@/components/ui/ScrollColumn';
@@ -67,6 +68,7 @@ export function SettingsScreen(): ReactElement {
             onChoose={(chosen) => changeSettings({ language: chosen })}
           />
         </Section>
+        <EraseDamagedRow />
         <LinkRow label={help.title} icon="help-circle-outline" onPress={() => router.navigate('/help')} />
         <LinkRow
           label={about.title}

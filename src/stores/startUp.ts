@@ -5,11 +5,12 @@ import type { Unsubscribe } from '@/types/position';
 import { updateFacing } from './facing';
 import { updateListOrder } from './listOrder';
 import { refreshLocale } from './locale';
-import { placesJournal, usePlacesStore } from './places';
+import { usePlacesStore } from './places';
 import { updateWarning, usePositionStore } from './position';
 import { pruneRoads } from './roads';
-import { settingsJournal, useSettingsStore } from './settings';
+import { useSettingsStore } from './settings';
 import { saveSnapshot, startSnapshots } from './snapshot';
+import { startStorage } from './storageHealth';
 import { setTracking } from './tracker';
 import { startWidgetFeed } from './widgetFeed';
 
@@ -30,8 +31,7 @@ export function startUp(): Unsubscribe {
       updateFacing();
     }),
     startWidgetFeed(),
-    settingsJournal.start(),
-    placesJournal.start(),
+    startStorage(),
     startSnapshots(),
     watchForeground((isInFront) => {
       if (isInFront) refreshLocale();

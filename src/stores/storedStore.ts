@@ -12,7 +12,7 @@ export function createStoredStore<Value, Change>(
     value: codec.empty,
     isLoaded: false,
     fault: null,
-    wasDamaged: false,
+    damage: null,
   }));
-  return [store, openJournal(key, codec, store.setState)];
+  return [store, openJournal(key, codec, store)];
 }

@@ -1,4 +1,7 @@
 /** Positions, from what the device reports to what the app trusts. */
+import * as v from 'valibot';
+
+import { Latitude, Longitude, Moment } from './fields';
 
 export interface Point {
   lat: number;
@@ -26,12 +29,15 @@ export interface Fix extends Point {
 }
 
 /** The stored last position. An `accuracyM` of 0 means unknown. */
-export interface PositionSnapshot extends Point {
-  accuracyM: number;
-  speedMs: number | null;
-  headingDeg: number | null;
-  timestamp: string;
-}
+export const PositionSnapshotSchema = v.object({
+  lat: Latitude,
+  lon: Longitude,
+  accuracyM: v.number(),
+  speedMs: v.fallback(v.nullable(v.number()), null),
+  headingDeg: v.fallback(v.nullable(v.number()), null),
+  timestamp: Moment,
+});
+export type PositionSnapshot = v.InferOutput<typeof PositionSnapshotSchema>;
 
 export type Access = 'granted' | 'approximate' | 'denied' | 'off';
 

@@ -1,19 +1,25 @@
 /** How a stored value is read, changed and repaired. */
+import type { GenericSchema } from 'valibot';
 
 export interface Decoded<Value> {
   value: Value;
-  /** False when something in the stored data had to be left out. */
-  whole: boolean;
+  /** The parts that could not be read, as text. Empty when the value is whole. */
+  fragments: string[];
 }
 
-export interface Codec<Value, Change> {
+export interface ValueCodec<Value> {
   empty: Value;
   decode: (data: unknown) => Decoded<Value>;
-  isChange: (data: unknown) => data is Change;
+  /** Fills what a damaged value lost from its spare copy. */
+  mergeSpare: (rescued: Value, spare: Value) => Value;
+  /** The ids of the value's records. When one goes, so do the damaged fragments that name it. */
+  recordIds: (value: Value) => string[];
+}
+
+export interface Codec<Value, Change> extends ValueCodec<Value> {
+  changeSchema: GenericSchema<unknown, Change>;
   /** Replaying a run of changes over its own result must alter nothing. */
   apply: (value: Value, change: Change) => Value;
-  /** Fills what a damaged value lost from its spare copy. */
-  mend: (rescued: Value, spare: Value) => Value;
 }
 
 export type StorageFault = 'slow' | 'unreadable' | 'newer' | 'unwritten';

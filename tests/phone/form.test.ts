@@ -1,8 +1,8 @@
 import { EIFFEL, LOUVRE, place, scatter } from '../support/samples';
 import { device, isIos, open, storedPlaces } from './support/phoneApp';
+import { never } from '../support/fakeStorage';
 
 const MATCH = { latitude: 40.1, longitude: -74.2 };
-const never = () => new Promise<never>(() => {});
 
 async function search(phone, text = '10 Main Street') {
   const app = await open('/place/new', {}, phone);

@@ -1,6 +1,7 @@
 /** Positions and places that the tests and the benchmark share. */
 import type { Place } from '../../src/types/place';
 import type { Point } from '../../src/types/position';
+import { createPlace } from '../../src/utils/places/createPlace';
 
 export const LOUVRE = { lat: 48.8606, lon: 2.3376 };
 export const EIFFEL = { lat: 48.8584, lon: 2.2945 };
@@ -16,25 +17,8 @@ export function offset(from: Point, northM: number, eastM = 0): Point {
 }
 
 export function place(name: string, at: Point = EIFFEL, fields: Partial<Place> = {}): Place {
-  return {
-    id: name.toLowerCase().replace(/\W+/g, '-'),
-    name,
-    ...at,
-    source: 'coords',
-    address: null,
-    note: null,
-    category: 'other',
-    isCar: false,
-    showOnMain: true,
-    showOnWidget: true,
-    manualOrder: 0,
-    widgetManualOrder: 0,
-    visitCount: 0,
-    lastVisitedAt: null,
-    createdAt: '2027-01-01T10:00:00.000Z',
-    updatedAt: '2027-01-01T10:00:00.000Z',
-    ...fields,
-  };
+  const id = name.toLowerCase().replace(/\W+/g, '-');
+  return createPlace({ id, name, ...at, createdAt: '2027-01-01T10:00:00.000Z', ...fields });
 }
 
 /** Places scattered within `radiusM` of the Louvre. The same seed gives the same places. */

@@ -30,7 +30,7 @@ export function PlaceDetail({ place }: { place: Place }): ReactElement {
   }
 
   async function navigate(): Promise<void> {
-    if (await openNavigation(place)) return countVisit(id);
+    if (await openNavigation(place)) return void countVisit(place);
     if (
       await ask({
         title: detail.noNavigator,
@@ -63,7 +63,7 @@ export function PlaceDetail({ place }: { place: Place }): ReactElement {
           <ActionButton
             label={visitCount > 0 ? `${detail.markVisited} (${visitCount})` : detail.markVisited}
             icon="checkmark-circle-outline"
-            onPress={() => countVisit(id)}
+            onPress={() => countVisit(place)}
             style={GROW}
           />
           <RoadButton place={place} />

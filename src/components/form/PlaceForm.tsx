@@ -3,13 +3,14 @@ import { type ReactElement, useRef, useState } from 'react';
 import type { ScrollView, TextInput } from 'react-native';
 
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { FORM_TABS, type FormStart, usePlaceForm } from '@/hooks/usePlaceForm';
+import { type FormStart, usePlaceForm } from '@/hooks/usePlaceForm';
 import { useStrings } from '@/hooks/usePreferences';
 import { useListFullAlert } from '@/hooks/useListFullAlert';
 import { addPlace, editPlace, removePlace, usePlacesStore } from '@/stores/places';
 import { ask } from '@/stores/question';
 import type { Place } from '@/types/place';
 import { nameProblem } from '@/utils/places/details';
+import { FORM_TABS } from '@/types/settings';
 
 import { ActionButton } from '../ui/ActionButton';
 import { BottomBar, ScrollColumn } from '../ui/ScrollColumn';

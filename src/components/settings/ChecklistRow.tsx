@@ -2,8 +2,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useListFullAlert } from '@/hooks/useListFullAlert';
-import { editPlace } from '@/stores/places';
+import { setVisibility } from '@/stores/places';
 import type { Place } from '@/types/place';
 
 import { Panel } from '../ui/Panel';
@@ -18,13 +17,12 @@ interface ChecklistRowProps {
 
 export function ChecklistRow({ place, surface, children }: ChecklistRowProps): ReactElement {
   const { flag } = SURFACES[surface];
-  const alertListFull = useListFullAlert();
   return (
     <Panel testID="checklist-row" style={styles.row}>
       <CheckRow
         label={place.name}
         isChecked={place[flag]}
-        onPress={() => editPlace(place.id, { [flag]: !place[flag] }) || alertListFull()}
+        onPress={() => setVisibility([place.id], { [flag]: !place[flag] })}
         style={styles.tick}
       />
       {children}

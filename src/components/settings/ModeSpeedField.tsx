@@ -3,9 +3,9 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 
 import { useSetting, useStrings } from '@/hooks/usePreferences';
 import { changeSettings } from '@/stores/settings';
-import type { TravelMode, Unit } from '@/types/settings';
+import { MODE_SPEED_KMH, type TravelMode, type Unit } from '@/types/settings';
 import { SPEED_LABEL } from '@/utils/format/speed';
-import { formatModeSpeed, MODE_SPEED_KMH, parseModeSpeed } from '@/utils/settings/modeSpeed';
+import { formatModeSpeed, parseModeSpeed } from '@/utils/settings/modeSpeed';
 
 import { Field } from '../ui/Field';
 

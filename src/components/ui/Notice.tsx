@@ -10,13 +10,19 @@ import { Icon } from './Icon';
 import { Label } from './Label';
 import { Panel } from './Panel';
 
+interface NoticeAction {
+  label: string;
+  onPress: () => void;
+}
+
 interface NoticeProps {
   text: string;
-  action?: { label: string; onPress: () => void };
+  action?: NoticeAction;
+  otherAction?: NoticeAction;
   testID?: string;
 }
 
-export function Notice({ text, action, testID }: NoticeProps): ReactElement {
+export function Notice({ text, action, otherAction, testID }: NoticeProps): ReactElement {
   const borderColor = usePalette().caution;
   return (
     <Panel testID={testID} style={[styles.notice, { borderColor }]}>
@@ -26,6 +32,7 @@ export function Notice({ text, action, testID }: NoticeProps): ReactElement {
           {text}
         </Label>
       </View>
+      {otherAction && <ActionButton {...otherAction} />}
       {action && <ActionButton {...action} />}
     </Panel>
   );

@@ -55,7 +55,12 @@ export const commonStrings = {
     newer: 'Your data was saved by a newer version. Update the app to see it. Anything you add now is kept.',
     unwritten: 'Your latest changes could not be saved yet. Free some storage space; the app keeps trying.',
     damaged:
-      'Some saved data was damaged. All that could be read is here, and the original is kept on this device.',
+      'Some saved data was damaged or lost. All that could be read is here, and the rest is set aside.',
+    keepDamaged: 'Keep it',
+    eraseDamaged: 'Erase damaged data',
+    eraseTitle: 'Erase the damaged data?',
+    eraseBody: 'This is text that the app could not read. Your places and settings stay.',
+    erase: 'Erase',
     fullTitle: 'No room for this',
     full: 'The app holds up to 2,000 places or 1.8 MB of text. Delete a place, then try again.',
   },

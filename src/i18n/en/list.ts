@@ -17,6 +17,7 @@ export const listStrings = {
   },
   car: {
     name: 'Parked car',
+    earlierPrefix: 'Earlier: ',
     park: 'Park here',
     parkAgain: 'Park here',
     find: 'Find car',

@@ -19,6 +19,7 @@ export const listStrings: typeof english = {
   },
   car: {
     name: '駐車位置',
+    earlierPrefix: '以前の',
     park: 'ここに駐車',
     parkAgain: '駐車',
     find: '車を探す',

@@ -3,17 +3,17 @@ import type { Fix } from '@/types/position';
 import { serialize, deserialize } from '@/utils/stored/envelope';
 import { fromSnapshot, toSnapshot } from '@/utils/stored/snapshot';
 
+import { createStorageClient } from './client';
 import { POSITION_KEY } from './keys';
-import { keyValue } from './keyValue';
+
+const client = createStorageClient();
 
 export async function loadLastPosition(): Promise<Fix | null> {
-  return fromSnapshot(deserialize((await keyValue.getItem(POSITION_KEY)) ?? '').data);
+  return fromSnapshot(deserialize((await client.read(POSITION_KEY)) ?? '').data);
 }
 
 /** Null erases it. A newer version's record is left alone. */
 export async function saveLastPosition(fix: Fix | null): Promise<void> {
-  if (deserialize((await keyValue.getItem(POSITION_KEY)) ?? '').state === 'newer') return;
-  await (fix
-    ? keyValue.setItem(POSITION_KEY, serialize(toSnapshot(fix)))
-    : keyValue.removeItem(POSITION_KEY));
+  if (deserialize((await client.read(POSITION_KEY)) ?? '').isNewer) return;
+  await client.write(POSITION_KEY, fix && serialize(toSnapshot(fix)));
 }

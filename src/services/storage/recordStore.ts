@@ -1,88 +1,75 @@
 /**
  * One value on the device, under these keys:
- *   KEY               the value
- *   KEY.spare         a second copy: iOS forgets a key after one failed read of it
- *   KEY.change.ID     a change that is not yet in the value, oldest ID first
- *   KEY.damaged.HASH  text that could not be read in full, kept as it was found
+ *   KEY        the value
+ *   KEY.spare  a second copy: iOS forgets a long value's key after one failed read of it
+ *   KEY.saved  a mark, too short for iOS to forget, which tells a loss of both copies from a fresh install
  */
-import type { Codec, Decoded } from '@/types/storage';
-import { serialize, deserialize } from '@/utils/stored/envelope';
+import type { ValueCodec, Decoded } from '@/types/storage';
+import { deserialize, serialize } from '@/utils/stored/envelope';
 
-import { keyValue } from './keyValue';
-
-export interface Entry<Change> {
-  id: string;
-  change: Change;
-}
+import type { StorageClient } from './client';
 
 export interface Found<Value> extends Decoded<Value> {
-  text: string | null;
+  /** A copy is missing, damaged or out of date. */
+  needsRepair: boolean;
 }
 
-export interface RecordStore<Value, Change> {
-  /** Rejects when the device fails. */
-  read: () => Promise<Found<Value> | 'newer'>;
-  write: (value: Value, replacing: Found<Value>) => Promise<void>;
-  readChanges: () => Promise<Entry<Change>[]>;
-  writeChange: (entry: Entry<Change>) => Promise<void>;
-  dropChange: (entry: Entry<Change>) => Promise<void>;
+export interface RecordStore<Value> {
+  /** Rejects when the device fails. `keys` are all that the storage holds. */
+  read: (keys: readonly string[]) => Promise<Found<Value> | 'newer'>;
+  write: (value: Value) => Promise<void>;
 }
 
-/** The same text gets the same name, so that retries do not fill the storage with copies. */
-function nameFor(text: string): string {
-  let hash = 0;
-  for (let i = 0; i < text.length; i += 1) hash = (Math.imul(hash, 31) + text.charCodeAt(i)) >>> 0;
-  return `${text.length}-${hash.toString(36)}`;
+export function decodeText<Value>(codec: ValueCodec<Value>, text: string): Decoded<Value> | 'newer' {
+  const { isNewer, data, fragments } = deserialize(text);
+  if (isNewer) return 'newer';
+  const decoded = data === undefined ? { value: codec.empty, fragments: [] } : codec.decode(data);
+  return { value: decoded.value, fragments: [...decoded.fragments, ...fragments] };
 }
 
-export function openRecordStore<Value, Change>(
+export function openRecordStore<Value>(
+  client: StorageClient,
   key: string,
-  codec: Codec<Value, Change>,
-): RecordStore<Value, Change> {
-  const spareKey = `${key}.spare`;
-  const changePrefix = `${key}.change.`;
-  let last: Found<Value> | null = null;
-
-  function decode(text: string): Found<Value> | 'newer' {
-    if (text === last?.text) return last;
-    const { state, data } = deserialize(text);
-    if (state === 'newer') return state;
-    const { value, whole } = codec.decode(data);
-    return { value, whole: whole && state === 'whole', text };
-  }
+  codec: ValueCodec<Value>,
+): RecordStore<Value> {
+  const [spareKey, markKey] = [`${key}.spare`, `${key}.saved`];
+  /** What both copies were last known to hold. */
+  let known: { text: string; value: Value } | null = null;
+  let isMarked = false;
 
   return {
-    async read() {
-      const text = await keyValue.getItem(key);
-      const main = text === null ? null : decode(text);
+    async read(keys) {
+      isMarked = keys.includes(markKey);
+      const text = await client.read(key);
+      if (known && text === known.text) return { value: known.value, fragments: [], needsRepair: false };
+
+      const main = text === null ? null : decodeText(codec, text);
       if (main === 'newer') return main;
-      if (main?.whole) return (last = main);
+      if (text !== null && main?.fragments.length === 0) {
+        const needsRepair = !isMarked || (await client.read(spareKey).catch(() => null)) !== text;
+        known = needsRepair ? null : { text, value: main.value };
+        return { ...main, needsRepair };
+      }
 
-      const spareText = await keyValue.getItem(spareKey);
-      const spare = spareText === null ? null : decode(spareText);
+      const spareText = await client.read(spareKey);
+      const spare = spareText === null ? null : decodeText(codec, spareText);
       if (spare === 'newer') return spare;
-      if (main && spare) return { ...main, value: codec.mend(main.value, spare.value) };
-      return main ?? spare ?? { value: codec.empty, whole: true, text: null };
+      if (main && spare) {
+        const value = codec.mergeSpare(main.value, spare.value);
+        return { value, fragments: [...main.fragments, ...spare.fragments], needsRepair: true };
+      }
+      const only = main ?? spare;
+      if (only) return { ...only, needsRepair: true };
+      return { value: codec.empty, fragments: isMarked ? [''] : [], needsRepair: isMarked };
     },
 
-    async write(value, { whole, text: oldText }) {
-      if (!whole && oldText) await keyValue.setItem(`${key}.damaged.${nameFor(oldText)}`, oldText);
+    async write(value) {
       const text = serialize(value);
-      await keyValue.setItem(key, text);
-      last = { value, whole: true, text };
-      await keyValue.setItem(spareKey, text);
+      known = null;
+      await client.write(key, text);
+      await client.write(spareKey, text);
+      if (!isMarked) await client.write(markKey, serialize(true));
+      known = { text, value };
     },
-
-    async readChanges() {
-      const keys = (await keyValue.getAllKeys()).filter((name) => name.startsWith(changePrefix)).sort();
-      const texts = await Promise.all(keys.map((name) => keyValue.getItem(name)));
-      return keys.flatMap((name, i) => {
-        const { data } = deserialize(texts[i] ?? '');
-        return codec.isChange(data) ? [{ id: name.slice(changePrefix.length), change: data }] : [];
-      });
-    },
-
-    writeChange: ({ id, change }) => keyValue.setItem(changePrefix + id, serialize(change)),
-    dropChange: ({ id }) => keyValue.removeItem(changePrefix + id),
   };
 }

@@ -1,24 +1,56 @@
 /** Applies one change to the list of places. */
-import type { Place, PlaceChange, RankField } from '@/types/place';
+import { type Place, type PlaceChange, RANK_FIELDS, type RankField } from '@/types/place';
 
-/** One car spot at most. A spot that the user did not agree to replace stays, as an ordinary place. */
-export function withOneCar(places: Place[], car: Place): Place[] {
-  return places.map((place) => (place.isCar && place.id !== car.id ? { ...place, isCar: false } : place));
+import { NAME_LIMIT } from './details';
+
+/** One car spot at most. A spot that the user did not agree to replace stays, named as an earlier one. */
+export function withOneCar(places: Place[], car: Place, earlierPrefix: string = 'Earlier: '): Place[] {
+  return places.map((place) => {
+    if (!place.isCar || place.id === car.id) return place;
+    return { ...place, isCar: false, name: [...(earlierPrefix + place.name)].slice(0, NAME_LIMIT).join('') };
+  });
 }
 
-function add(places: Place[], place: Place, replaces: string | null): Place[] {
-  const others = places.filter(({ id }) => id !== replaces && id !== place.id);
+/** The new places go behind the others in both manual orders, and keep their own order. */
+function append(places: Place[], added: Place[]): Place[] {
+  const copies = added.map((place) => ({ ...place }));
+  for (const field of RANK_FIELDS) {
+    const firstFree = places.reduce((next, place) => Math.max(next, place[field] + 1), 0);
+    for (const copy of copies) copy[field] += firstFree;
+  }
+  return [...places, ...copies];
+}
+
+function add(places: Place[], { place, replaces, earlierPrefix }: PlaceChange & { kind: 'add' }): Place[] {
+  const kept = places.filter(({ id }) => id !== replaces && id !== place.id);
+  const others = place.isCar ? withOneCar(kept, place, earlierPrefix) : kept;
   const existing = places.find(({ id }) => id === place.id);
-  const rank = (field: RankField): number =>
-    existing?.[field] ?? others.reduce((next, other) => Math.max(next, other[field] + 1), 0);
-  const added = { ...place, manualOrder: rank('manualOrder'), widgetManualOrder: rank('widgetManualOrder') };
-  return [...(place.isCar ? withOneCar(others, place) : others), added];
+  if (!existing) return append(others, [{ ...place, manualOrder: 0, widgetManualOrder: 0 }]);
+  const { manualOrder, widgetManualOrder } = existing;
+  return [...others, { ...place, manualOrder, widgetManualOrder }];
+}
+
+/** A place that is there already stays as it is, and so does the car spot. */
+function addMany(places: Place[], added: Place[]): Place[] {
+  const ids = new Set(places.map(({ id }) => id));
+  const fresh = added.filter(({ id }) => !ids.has(id) && ids.add(id));
+  const car = [...places, ...fresh].find(({ isCar }) => isCar);
+  return append(places, car ? withOneCar(fresh, car) : fresh);
+}
+
+function edit(places: Place[], ids: string[], fields: Partial<Place>): Place[] {
+  const chosen = new Set(ids);
+  return places.map((place) => (chosen.has(place.id) ? { ...place, ...fields } : place));
+}
+
+function without(places: Place[], ids: string[]): Place[] {
+  const chosen = new Set(ids);
+  return places.filter(({ id }) => !chosen.has(id));
 }
 
 /** The listed places come first, in that order; any others keep their order behind them. */
 function rank(places: Place[], field: RankField, ids: string[]): Place[] {
-  const listed = new Set(ids);
-  const rest = places.filter(({ id }) => !listed.has(id)).sort((a, b) => a[field] - b[field]);
+  const rest = without(places, ids).sort((a, b) => a[field] - b[field]);
   const ranks = new Map([...ids, ...rest.map(({ id }) => id)].map((id, index) => [id, index]));
   return places.map((place) =>
     place[field] === ranks.get(place.id) ? place : { ...place, [field]: ranks.get(place.id) },
@@ -28,11 +60,17 @@ function rank(places: Place[], field: RankField, ids: string[]): Place[] {
 export function applyPlaceChange(places: Place[], change: PlaceChange): Place[] {
   switch (change.kind) {
     case 'add':
-      return add(places, change.place, change.replaces);
+      return add(places, change);
+    case 'addMany':
+      return addMany(places, change.places);
     case 'edit':
-      return places.map((place) => (place.id === change.id ? { ...place, ...change.fields } : place));
+      return edit(places, [change.id], change.fields);
+    case 'editMany':
+      return edit(places, change.ids, change.fields);
     case 'remove':
-      return places.filter(({ id }) => id !== change.id);
+      return without(places, [change.id]);
+    case 'removeMany':
+      return without(places, change.ids);
     case 'rank':
       return rank(places, change.field, change.ids);
   }

@@ -1,9 +1,7 @@
 /** A travel mode's speed: stored in km/h, edited in the chosen unit. */
-import type { Unit } from '@/types/settings';
+import { MODE_SPEED_KMH, type Unit } from '@/types/settings';
 
 import { kmhToUnit, unitToKmh } from '../format/speed';
-
-export const MODE_SPEED_KMH = { min: 1, max: 200 };
 
 export function formatModeSpeed(kmh: number, unit: Unit): string {
   return String(Math.round(kmhToUnit(kmh, unit) * 10) / 10);

@@ -1,11 +1,7 @@
 /** The stored last position. */
 import * as v from 'valibot';
 
-import type { Fix, PositionSnapshot } from '@/types/position';
-
-import { Latitude, Longitude, Moment } from './fields';
-
-const StoredSnapshot = v.object({ lat: Latitude, lon: Longitude, accuracyM: v.number(), timestamp: Moment });
+import { type Fix, type PositionSnapshot, PositionSnapshotSchema } from '@/types/position';
 
 export function toSnapshot({ lat, lon, accuracyM, speedMps, courseDeg, timeMs }: Fix): PositionSnapshot {
   return {
@@ -20,8 +16,9 @@ export function toSnapshot({ lat, lon, accuracyM, speedMps, courseDeg, timeMs }:
 
 /** A stored position never gives a speed or a course. */
 export function fromSnapshot(data: unknown): Fix | null {
-  if (!v.is(StoredSnapshot, data)) return null;
-  const { lat, lon, accuracyM, timestamp } = data;
+  const { success, output } = v.safeParse(PositionSnapshotSchema, data);
+  if (!success) return null;
+  const { lat, lon, accuracyM, timestamp } = output;
   return {
     lat,
     lon,
