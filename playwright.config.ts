@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 
 import { launchOptions } from './tests/support/chromium';
 
-const PORT = 8090;
+const PORT = Number(process.env.PORT) || 8090;
 
 export default defineConfig({
   testDir: 'tests/browser',

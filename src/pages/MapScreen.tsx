@@ -13,6 +13,7 @@ import { useIsReadingPlaces } from '@/hooks/usePlace';
 import { useStrings } from '@/hooks/usePreferences';
 import { usePlacesStore } from '@/stores/places';
 import { formatDegreesBriefly } from '@/utils/format/coordinates';
+import { space } from '@/theme/metrics';
 
 const ACTIONS: MapProps['actions'] = {
   onOpen: ({ id }) => openPlace(id),
@@ -38,5 +39,5 @@ export function MapScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hint: { padding: 12 },
+  hint: { padding: space.inset },
 });

@@ -76,5 +76,5 @@ export function PlacesScreen(): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   columns: { flexDirection: 'row' },
-  panel: { paddingHorizontal: space.md, paddingTop: 12, paddingBottom: space.xs },
+  panel: { paddingHorizontal: space.md, paddingTop: space.inset, paddingBottom: space.xs },
 });

@@ -1,6 +1,6 @@
 /** Sizes, in density-independent pixels. */
 
-export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
+export const space = { xs: 4, sm: 8, inset: 12, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
 
 export const corner = { sm: 4, md: 8, lg: 12, xl: 16, pill: 999 } as const;
 

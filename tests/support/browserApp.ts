@@ -5,6 +5,8 @@ import type { Place } from '../../src/types/place';
 import type { Point } from '../../src/types/position';
 import { LOUVRE, offset, type Saved, storageOf } from './samples';
 
+const DOUBLE_TAP_MS = 400;
+
 interface Motion {
   speed?: number;
   heading?: number;
@@ -63,7 +65,10 @@ export async function browserApp(page: Page) {
       page.evaluate(() => JSON.parse(localStorage.getItem('ddf.places') ?? '{"data":[]}').data),
     /** The visible element with this test id; screens lower in the stack stay in the page. */
     id: (testId: string) => page.getByTestId(testId).filter({ visible: true }),
-    press: (name: string | RegExp, role: 'button' | 'radio' | 'tab' | 'checkbox' = 'button') =>
-      page.getByRole(role, { name, exact: true }).click(),
+    /** It first lets a double tap's time pass, since the last press may have been on the same spot. */
+    async press(name: string | RegExp, role: 'button' | 'radio' | 'tab' | 'checkbox' = 'button') {
+      await page.waitForTimeout(DOUBLE_TAP_MS);
+      await page.getByRole(role, { name, exact: true }).click();
+    },
   };
 }

@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
   body: { gap: space.sm, paddingHorizontal: space.md, paddingTop: space.sm },
   last: { paddingBottom: space.md },
   status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
-  controls: { paddingHorizontal: space.md, paddingTop: space.sm, paddingBottom: 12 },
+  controls: { paddingHorizontal: space.md, paddingTop: space.sm, paddingBottom: space.inset },
 });

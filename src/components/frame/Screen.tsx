@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
   ruled: { borderBottomWidth: 1 },
   header: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: space.xs },
   title: { flex: 1, textAlign: 'center', marginRight: TOUCH },
-  rootTitle: { flex: 1, marginLeft: 12 },
+  rootTitle: { flex: 1, marginLeft: space.inset },
   simulated: { padding: space.xs },
   corner: { position: 'absolute', top: space.xs, left: space.xs },
 });

@@ -80,7 +80,7 @@ export function PlaceList({ above }: { above?: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  header: { gap: 12, paddingHorizontal: space.md, paddingTop: 12, paddingBottom: space.sm },
+  header: { gap: space.inset, paddingHorizontal: space.md, paddingTop: space.inset, paddingBottom: space.sm },
   caption: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
   row: { marginHorizontal: space.md, marginBottom: space.sm },
 });

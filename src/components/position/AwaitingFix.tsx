@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { usePalette, useStrings } from '@/hooks/usePreferences';
+import { space } from '@/theme/metrics';
 
 import { ActionButton } from '../ui/ActionButton';
 import { Label } from '../ui/Label';
@@ -21,6 +22,6 @@ export function AwaitingFix({ onCancel }: { onCancel: () => void }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  line: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 56 },
+  line: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: space.inset, minHeight: 56 },
   text: { flex: 1 },
 });

@@ -1,13 +1,14 @@
 /** Digits alone on black, flipped top to bottom, for a phone that lies under the windscreen at night. */
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useStrings } from '@/hooks/usePreferences';
 import { useIsOverLimit, useSpeedText } from '@/hooks/useSpeedText';
 import { MIRROR } from '@/theme/palette';
 
 import { Overlay } from '../ui/Overlay';
+import { Touchable } from '../ui/Touchable';
 import { Digits } from './Digits';
 
 export function MirrorView({ onClose }: { onClose: () => void }): ReactElement {
@@ -18,12 +19,7 @@ export function MirrorView({ onClose }: { onClose: () => void }): ReactElement {
   return (
     <Overlay title={speed.mirror} onClose={onClose}>
       <StatusBar hidden />
-      <Pressable
-        role="button"
-        aria-label={`${text}, ${speed.leaveMirror}`}
-        onPress={onClose}
-        style={styles.page}
-      >
+      <Touchable aria-label={`${text}, ${speed.leaveMirror}`} onPress={onClose} style={styles.page}>
         <View testID="mirror" style={[styles.flipped, isOver && styles.over]}>
           <Digits
             testID="mirror-value"
@@ -33,7 +29,7 @@ export function MirrorView({ onClose }: { onClose: () => void }): ReactElement {
             color={isOver ? MIRROR.danger : MIRROR.ink}
           />
         </View>
-      </Pressable>
+      </Touchable>
     </Overlay>
   );
 }

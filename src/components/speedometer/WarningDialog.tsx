@@ -65,6 +65,7 @@ export function WarningDialog({ onClose }: { onClose: () => void }): ReactElemen
             label={step < 0 ? `−${-step}` : `+${step}`}
             aria-label={step < 0 ? speed.lower(-step) : speed.higher(step)}
             emphasis="tinted"
+            isRepeatable
             onPress={() => setLimit((current) => Math.min(HIGHEST, Math.max(1, current + step)))}
             style={GROW}
           />

@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
-    paddingHorizontal: 12,
+    paddingHorizontal: space.inset,
     paddingVertical: space.sm,
     borderRadius: corner.md,
   },

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Label } from './Label';
 import { Touchable, type TouchableProps } from './Touchable';
+import { space } from '@/theme/metrics';
 
 interface CheckRowProps extends TouchableProps {
   label: string;
@@ -33,6 +34,6 @@ export function CheckRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.inset },
   label: { flex: 1 },
 });

@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
   field: { gap: space.xs },
   input: {
     minHeight: TOUCH,
-    padding: 12,
+    padding: space.inset,
     borderWidth: 1,
     borderRadius: corner.md,
     fontSize: typeScale.md * BROWSER_TEXT_SCALE,

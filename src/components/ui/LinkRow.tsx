@@ -6,6 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { Label } from './Label';
 import { usePanelStyle } from './Panel';
 import { Touchable } from './Touchable';
+import { space } from '@/theme/metrics';
 
 interface LinkRowProps {
   label: string;
@@ -26,6 +27,6 @@ export function LinkRow({ label, icon, onPress }: LinkRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 56 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.inset, minHeight: 56 },
   label: { flex: 1 },
 });

@@ -34,7 +34,7 @@ export function WrapRow({ style, ...rest }: ViewProps): ReactElement {
 export const GROW: ViewStyle = { flexGrow: 1, flexShrink: 1 };
 
 const styles = StyleSheet.create({
-  panel: { borderWidth: 1, borderRadius: corner.md, padding: 12 },
+  panel: { borderWidth: 1, borderRadius: corner.md, padding: space.inset },
   section: { gap: space.sm },
   cluster: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
 });

@@ -28,5 +28,10 @@ export function BottomBar({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   body: { gap: space.md, padding: space.md },
-  bar: { alignItems: 'center', paddingHorizontal: space.md, paddingTop: space.sm, paddingBottom: 12 },
+  bar: {
+    alignItems: 'center',
+    paddingHorizontal: space.md,
+    paddingTop: space.sm,
+    paddingBottom: space.inset,
+  },
 });

@@ -80,6 +80,14 @@ export async function launch(initialUrl = '/') {
     tap: (id: string) => perform(() => fireEvent.press(view.getAllByTestId(id)[0])),
     press: (name: string | RegExp, role = 'button') =>
       perform(() => fireEvent.press(view.getByRole(role, { name }))),
+    /** A finger on the same spot twice, 200 ms apart. `second` finds what is under it by then. */
+    async doubleTap(first: () => unknown, second = first) {
+      for (const find of [first, second]) {
+        const event = { nativeEvent: { pageX: 100, pageY: 100 }, timeStamp: Date.now() };
+        await perform(() => fireEvent.press(find(), event), 200);
+      }
+      await wait(400);
+    },
     type: (id: string, text: string) => perform(() => fireEvent.changeText(view.getByTestId(id), text)),
     /** One fix a second, northwards. */
     async drive(speeds: number[]) {
