@@ -17,6 +17,8 @@ interface ScreenProps {
   title: string;
   /** The list's toolbar. A page with one is the root, and has no way back. */
   toolbar?: ReactNode;
+  /** A short state, such as the GPS badge, at the right end of the bar. */
+  status?: ReactNode;
   /** No bar, only the way back, over the page's corner. */
   isBare?: boolean;
   children: ReactNode;
@@ -27,12 +29,14 @@ function goBack(): void {
   else router.replace('/');
 }
 
-export function Screen({ title, toolbar, isBare, children }: ScreenProps): ReactElement {
+export function Screen({ title, toolbar, status, isBare, children }: ScreenProps): ReactElement {
   const { page, bar, rule, tint } = usePalette();
   const { common } = useStrings();
   const insets = useSafeAreaInsets();
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
   const back = <IconOnlyButton label={common.back} icon="arrow-back" onPress={goBack} />;
+  // The bar's two ends are equally wide, to keep the title in the middle.
+  const end = { minWidth: status ? 1.5 * TOUCH : TOUCH };
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: page }]}>
@@ -45,7 +49,7 @@ export function Screen({ title, toolbar, isBare, children }: ScreenProps): React
       >
         {!isBare && (
           <View style={styles.header}>
-            {!toolbar && back}
+            {!toolbar && <View style={[end, styles.start]}>{back}</View>}
             <Label
               size="lg"
               weight="600"
@@ -56,7 +60,7 @@ export function Screen({ title, toolbar, isBare, children }: ScreenProps): React
             >
               {title}
             </Label>
-            {toolbar}
+            {toolbar ?? <View style={[end, styles.status]}>{status}</View>}
           </View>
         )}
       </View>
@@ -86,7 +90,9 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   ruled: { borderBottomWidth: 1 },
   header: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: space.xs },
-  title: { flex: 1, textAlign: 'center', marginRight: TOUCH },
+  title: { flex: 1, textAlign: 'center' },
+  start: { alignItems: 'flex-start' },
+  status: { alignItems: 'flex-end', maxWidth: '40%', paddingRight: space.inset },
   rootTitle: { flex: 1, marginLeft: space.inset },
   simulated: { padding: space.xs },
   corner: { position: 'absolute', top: space.xs, left: space.xs },
