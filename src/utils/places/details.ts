@@ -10,17 +10,23 @@ export function countCharacters(text: string): number {
   return [...text].length;
 }
 
-/** One line, with accents composed and no invisible padding. */
+/** Anything but spaces, controls, direction marks, joiners, fillers and the blank Braille cell. */
+const VISIBLE = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]/u;
+
+/** One line, with accents composed and no invisible padding. Joiners stay, since emoji and Persian need them. */
 export function cleanName(typed: string): string {
+  if (!VISIBLE.test(typed)) return '';
   return typed
+    .replace(/[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g, '')
     .normalize('NFC')
-    .replace(/[\u200b\u2060\ufeff]/g, '')
-    .replace(/\s*[\r\n\t]\s*/g, ' ')
-    .trim();
+    .split(/[\p{Cc}\u2028\u2029]/u)
+    .map((line) => line.trim())
+    .filter(Boolean)
+    .join(' ');
 }
 
 export function cleanNote(typed: string): string | null {
-  return typed.normalize('NFC').replace(/\r\n?/g, '\n').trim() || null;
+  return VISIBLE.test(typed) ? typed.normalize('NFC').replace(/\r\n?/g, '\n').trim() : null;
 }
 
 export function nameProblem(name: string): TextProblem | null {
