@@ -1,5 +1,5 @@
 /** A whole-row checkbox, or one radio button of a list. */
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
@@ -7,10 +7,12 @@ import { Label } from './Label';
 import { Touchable, type TouchableProps } from './Touchable';
 import { space } from '@/theme/metrics';
 
-interface CheckRowProps extends TouchableProps {
+export interface CheckRowProps extends TouchableProps {
   label: string;
   isChecked: boolean;
   kind?: 'checkbox' | 'radio';
+  /** Stands after the label. */
+  children?: ReactNode;
 }
 
 const MARKS: Record<'checkbox' | 'radio', [IconName, IconName]> = {
@@ -23,12 +25,14 @@ export function CheckRow({
   isChecked,
   kind = 'checkbox',
   style,
+  children,
   ...rest
 }: CheckRowProps): ReactElement {
   return (
     <Touchable role={kind} aria-checked={isChecked} aria-label={label} style={[styles.row, style]} {...rest}>
       <Icon name={MARKS[kind][Number(isChecked)]} size={24} tone={isChecked ? 'accent' : 'second'} />
       <Label style={styles.label}>{label}</Label>
+      {children}
     </Touchable>
   );
 }

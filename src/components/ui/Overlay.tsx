@@ -1,6 +1,6 @@
 /** A layer over the whole app, and the dialog that sits in one. */
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, type ModalProps, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, type ModalProps, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePalette } from '@/hooks/usePreferences';
@@ -44,29 +44,35 @@ export function Dialog({ title, onClose, buttons, list, children }: DialogProps)
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Overlay title={title} onClose={onClose}>
-      <View style={[styles.scrim, { paddingTop: top + space.md, paddingBottom: bottom + space.md }]}>
-        <View style={[styles.box, { backgroundColor: bar, borderColor: rule }]}>
-          <ScrollView style={styles.scroller} contentContainerStyle={styles.body}>
-            <Label size="lg" weight="600" role="heading">
-              {title}
-            </Label>
-            {children}
-          </ScrollView>
-          {list}
-          <WrapRow>{buttons}</WrapRow>
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View style={[styles.centre, { paddingTop: top + space.md, paddingBottom: bottom + space.md }]}>
+          <View style={[styles.box, { backgroundColor: bar, borderColor: rule }]}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              style={styles.scroller}
+              contentContainerStyle={styles.body}
+            >
+              <Label size="lg" weight="600" role="heading">
+                {title}
+              </Label>
+              {children}
+            </ScrollView>
+            {list}
+            <WrapRow>{buttons}</WrapRow>
+          </View>
         </View>
-      </View>
+      </KeyboardAvoidingView>
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: {
+  scrim: { flex: 1, backgroundColor: SCRIM },
+  centre: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: space.md,
-    backgroundColor: SCRIM,
   },
   box: {
     width: '100%',

@@ -8,6 +8,7 @@ import { helpStrings } from './help';
 import { listStrings } from './list';
 import { mapStrings } from './map';
 import { positionStrings } from './position';
+import { searchStrings } from './search';
 import { settingsStrings } from './settings';
 import { speedStrings } from './speed';
 import { widgetStrings } from './widget';
@@ -22,6 +23,7 @@ export const en = {
   ...listStrings,
   ...mapStrings,
   ...positionStrings,
+  ...searchStrings,
   ...settingsStrings,
   ...speedStrings,
   ...widgetStrings,

@@ -9,6 +9,7 @@ import { helpStrings } from './help';
 import { listStrings } from './list';
 import { mapStrings } from './map';
 import { positionStrings } from './position';
+import { searchStrings } from './search';
 import { settingsStrings } from './settings';
 import { speedStrings } from './speed';
 import { widgetStrings } from './widget';
@@ -23,6 +24,7 @@ export const ja: Strings = {
   ...listStrings,
   ...mapStrings,
   ...positionStrings,
+  ...searchStrings,
   ...settingsStrings,
   ...speedStrings,
   ...widgetStrings,
