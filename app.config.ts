@@ -4,6 +4,7 @@ import { version } from './package.json';
 import { scheme, widgetName } from './src/widget/identity.json';
 
 const appId = process.env.DDF_APP_ID || 'app.distancedirectionfinder';
+const groupIdentifier = `group.${appId}`;
 const mapsKey = process.env.GOOGLE_MAPS_API_KEY || undefined;
 const INDIGO = '#4f46e5';
 const widget = { name: widgetName, description: 'Distance and direction to four of your places.' };
@@ -16,7 +17,29 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   orientation: 'default',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: appId, supportsTablet: true },
+  locales: {
+    ja: {
+      ios: {
+        NSLocationWhenInUseUsageDescription:
+          '現在地から、速度と、保存した場所までの距離と方角を求めます。位置情報はこの端末にのみ保存されます。',
+        NSMotionUsageDescription:
+          'このアプリはモーションやフィットネスのデータを読み取りません。位置情報ライブラリにその機能が含まれています。',
+      },
+    },
+  },
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    privacyManifests: {
+      NSPrivacyAccessedAPITypes: [
+        {
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+          // The app's own defaults, and those that it shares with the widget.
+          NSPrivacyAccessedAPITypeReasons: ['CA92.1', '1C8F.1'],
+        },
+      ],
+    },
+  },
   android: {
     package: appId,
     allowBackup: false,
@@ -25,7 +48,10 @@ const config: ExpoConfig = {
       monochromeImage: './assets/mark.png',
       backgroundColor: INDIGO,
     },
+    // Expo's template and libraries declare these, for features that the app does not use.
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.ACTIVITY_RECOGNITION',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -40,6 +66,10 @@ const config: ExpoConfig = {
     './plugins/withoutDataTransfer.ts',
     './plugins/withQueries.ts',
     './plugins/withPrivateWidgetImages.ts',
+    './plugins/withWidgetPrivacyManifest.ts',
+    ['./plugins/withoutWidgetBackup.ts', { groupIdentifier }],
+    // Built with the iOS 27 SDK, an app without scenes stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-router', { sitemap: false }],
     ['expo-localization', { supportedLocales: ['en', 'ja'] }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: INDIGO }],
@@ -77,7 +107,7 @@ const config: ExpoConfig = {
       'expo-widgets',
       {
         bundleIdentifier: `${appId}.widget`,
-        groupIdentifier: `group.${appId}`,
+        groupIdentifier,
         // A small widget has a single tap target, so its rows could not open their places.
         widgets: [{ ...widget, displayName: 'Places', ios: { supportedFamilies: ['systemMedium'] } }],
       },
