@@ -17,12 +17,19 @@ const zones = [
 const DEVICE = [
   '@react-native-async-storage/*',
   'expo-clipboard',
-  'expo-haptics',
+  'expo-document-picker',
+  'expo-file-system',
   'expo-keep-awake',
+  'expo-linking',
   'expo-localization',
   'expo-location',
   'expo-network',
   'expo-screen-orientation',
+  'expo-sensors',
+  'expo-sharing',
+  'expo-speech',
+  'expo-splash-screen',
+  'expo-system-ui',
 ];
 const TESTS = ['**/*.test.*', 'tests/**'];
 

@@ -1,3 +1,5 @@
+const unusedModules = require('./scripts/unusedModules');
+
 /** The real routes on jest-expo's two phone presets. Only the device is faked, in tests/phone/support. */
 const project = (platform) => {
   const preset = require(`jest-expo/${platform}/jest-preset`);
@@ -9,6 +11,7 @@ const project = (platform) => {
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
       '^@assets/(.*)$': '<rootDir>/assets/$1',
+      [unusedModules.source]: 'metro-runtime/src/modules/empty-module',
       '^react-native-worklets$': 'react-native-worklets/lib/module/mock',
     },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
