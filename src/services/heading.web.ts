@@ -1,8 +1,9 @@
 /** The compass in a browser that offers one. It gives magnetic north. */
-import type { Heading, Unsubscribe } from '@/types/position';
+import type { HeadingListener } from '@/types/device';
+import type { Unsubscribe } from '@/types/position';
 import { wrapDegrees } from '@/utils/geo/angles';
 
-export async function watchHeading(onHeading: (heading: Heading) => void): Promise<Unsubscribe> {
+export function watchHeading(onHeading: HeadingListener): Unsubscribe {
   const listener = ({ alpha }: DeviceOrientationEvent): void => {
     // Alpha runs anticlockwise, and is null on a device with no sensor.
     if (alpha === null) return;

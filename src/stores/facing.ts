@@ -1,77 +1,95 @@
-/** The one source of facing for every arrow and needle. Degrees bypass React; only the notes are state. */
+/** The one source of facing for every arrow and needle. Arrows follow the degrees outside React. */
 import { create } from 'zustand';
+import { createStore } from 'zustand/vanilla';
 
 import { watchHeading } from '@/services/heading';
+import type { HeadingListener } from '@/types/device';
 import type { Heading, Unsubscribe } from '@/types/position';
-import { chooseFacing, type FacingSource } from '@/utils/geo/facing';
+import { addCourse, chooseFacing, type FacingSource } from '@/utils/geo/facing';
 
 import { usePositionStore } from './position';
-import { createAnimatedAngle } from './animatedAngle';
 
-/** A phone with no sensor says nothing. A late event takes the verdict back. */
+/** A phone with no sensor may say nothing. A late event takes the verdict back. */
 const SENSOR_TIMEOUT_MS = 3000;
 /** Android's accuracy level flickers, so the hint waits for it to stay low. */
 const CALIBRATION_DELAY_MS = 2000;
 
 interface FacingState {
   source: FacingSource;
-  isSensorMissing: boolean;
+  /** Why the sensor gives no heading. */
+  sensorProblem: 'missing' | 'failed' | 'unknownRotation' | null;
   isMagnetic: boolean;
   needsCalibration: boolean;
 }
 
 export const useFacingStore = create<FacingState>(() => ({
   source: 'north',
-  isSensorMissing: false,
+  sensorProblem: null,
   isMagnetic: false,
   needsCalibration: false,
 }));
 
-const facing = createAnimatedAngle(0);
-export const facingDegrees = facing.degrees;
+export const facingDegStore = createStore<number>(() => 0);
 
-let heading: Heading | null = null;
-let stopHeading: Unsubscribe | null = null;
-let sensorTimer: ReturnType<typeof setTimeout> | undefined;
-let calibrationTimer: ReturnType<typeof setTimeout> | undefined;
+interface Inputs {
+  heading: Heading | null;
+  recentCoursesDeg: readonly number[];
+  lastFixMs: number | undefined;
+}
+
+const NO_INPUTS: Inputs = { heading: null, recentCoursesDeg: [], lastFixMs: undefined };
+let inputs = NO_INPUTS;
+
+/** Headings come many times a second, and most change none of these. */
+function publish(fields: Partial<FacingState>): void {
+  const state = useFacingStore.getState();
+  const keys = Object.keys(fields) as (keyof FacingState)[];
+  if (keys.some((key) => fields[key] !== state[key])) useFacingStore.setState(fields);
+}
 
 export function updateFacing(): void {
   const { trip, reading } = usePositionStore.getState();
+  const motion = { speedMps: reading.speedMps, courseDeg: trip.shown?.courseDeg ?? null };
+  const lastFixMs = motion.speedMps === null ? undefined : trip.shown?.timeMs;
+  if (lastFixMs !== inputs.lastFixMs) {
+    inputs = { ...inputs, lastFixMs, recentCoursesDeg: addCourse(inputs.recentCoursesDeg, motion) };
+  }
   const previous = useFacingStore.getState().source;
-  const { source, degrees } = chooseFacing(
-    previous,
-    reading.speedMps,
-    trip.shown?.courseDeg ?? null,
-    heading,
-  );
-  facing.turnTo(degrees);
-  if (source !== previous) useFacingStore.setState({ source });
+  const { source, degrees } = chooseFacing(previous, motion, inputs.heading, inputs.recentCoursesDeg);
+  facingDegStore.setState(degrees);
+  publish({ source });
 }
 
-function onHeading(next: Heading | null): void {
-  clearTimeout(sensorTimer);
-  if (next?.needsCalibration !== heading?.needsCalibration) {
-    clearTimeout(calibrationTimer);
-    const show = (): void => useFacingStore.setState({ needsCalibration: next?.needsCalibration ?? false });
-    if (next?.needsCalibration) calibrationTimer = setTimeout(show, CALIBRATION_DELAY_MS);
-    else show();
-  }
-  if (next && next.isMagnetic !== heading?.isMagnetic) {
-    useFacingStore.setState({ isSensorMissing: false, isMagnetic: next.isMagnetic });
-  }
-  heading = next;
-  updateFacing();
-}
+/** Android has a single heading slot, so this is the app's only subscription. Stopping forgets all it has seen. */
+export function startCompass(): Unsubscribe {
+  let hasAnswered = false;
+  let calibrationTimer: ReturnType<typeof setTimeout> | undefined;
+  const sensorTimer = setTimeout(() => publish({ sensorProblem: 'missing' }), SENSOR_TIMEOUT_MS);
 
-/** Android has a single heading slot, so this is the app's only subscription. Calls must not overlap. */
-export async function setCompassRunning(isWanted: boolean): Promise<void> {
-  if (isWanted && !stopHeading) {
+  const onHeading: HeadingListener = (event) => {
     clearTimeout(sensorTimer);
-    sensorTimer = setTimeout(() => useFacingStore.setState({ isSensorMissing: true }), SENSOR_TIMEOUT_MS);
-    stopHeading = await watchHeading(onHeading).catch(() => null);
-  } else if (!isWanted && stopHeading) {
+    const heading = typeof event === 'string' ? null : event;
+    if (!heading?.needsCalibration) {
+      clearTimeout(calibrationTimer);
+      publish({ needsCalibration: false });
+    } else if (!inputs.heading?.needsCalibration) {
+      calibrationTimer = setTimeout(() => publish({ needsCalibration: true }), CALIBRATION_DELAY_MS);
+    }
+    // iOS reports a missing sensor as an error before any reading.
+    hasAnswered ||= event !== 'failed';
+    if (typeof event === 'string') publish({ sensorProblem: hasAnswered ? event : 'missing' });
+    else publish({ sensorProblem: null, isMagnetic: event.isMagnetic });
+    inputs = { ...inputs, heading };
+    updateFacing();
+  };
+  const stopHeading = watchHeading(onHeading);
+
+  return () => {
     stopHeading();
-    stopHeading = null;
-    onHeading(null);
-  }
+    clearTimeout(sensorTimer);
+    clearTimeout(calibrationTimer);
+    inputs = NO_INPUTS;
+    facingDegStore.setState(0);
+    publish(useFacingStore.getInitialState());
+  };
 }

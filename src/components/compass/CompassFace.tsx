@@ -5,6 +5,7 @@ import Svg, { Circle, Line, Text } from 'react-native-svg';
 
 import { usePalette, useStrings } from '@/hooks/usePreferences';
 import { usePlaceMetrics } from '@/hooks/usePlaceMetrics';
+import { useFacingStore } from '@/stores/facing';
 import { SVG_FONT } from '@/theme/font';
 import type { Place } from '@/types/place';
 
@@ -26,12 +27,20 @@ function Needle({ place, size }: { place: Place; size: number }): ReactElement {
   );
 }
 
-export function CompassFace({ place, size }: { place?: Place; size: number }): ReactElement {
+interface CompassFaceProps {
+  place?: Place;
+  size: number;
+  /** Location is denied or off, and the sensor needs it. */
+  isBlocked: boolean;
+}
+
+export function CompassFace({ place, size, isBlocked }: CompassFaceProps): ReactElement {
   const palette = usePalette();
   const { points } = useStrings();
+  const isFacingKnown = useFacingStore((state) => state.source !== 'north');
   return (
     <View style={[styles.face, { width: size, height: size }]}>
-      <RotatingView style={StyleSheet.absoluteFill}>
+      <RotatingView size={size} style={StyleSheet.absoluteFill}>
         <Svg width={size} height={size} viewBox="-50 -50 100 100">
           <Circle r={48} fill={palette.card} stroke={palette.raised} strokeWidth={2} />
           {points.map((name, index) => {
@@ -45,7 +54,7 @@ export function CompassFace({ place, size }: { place?: Place; size: number }): R
                 fontWeight="600"
                 fontFamily={SVG_FONT}
                 textAnchor="middle"
-                fill={index === 0 ? palette.danger : palette.second}
+                fill={index === 0 && isFacingKnown ? palette.danger : palette.second}
               >
                 {name}
               </Text>
@@ -63,10 +72,14 @@ export function CompassFace({ place, size }: { place?: Place; size: number }): R
         </Svg>
       </RotatingView>
       <View>
-        {place ? (
+        {isBlocked ? (
+          <Label size="huge" weight="700" tone="faint">
+            --
+          </Label>
+        ) : place ? (
           <Needle place={place} size={size * 0.62} />
         ) : (
-          <Arrow size={size * 0.62} testID="compass-needle" />
+          <Arrow size={size * 0.62} isDimmed={!isFacingKnown} testID="compass-needle" />
         )}
       </View>
     </View>

@@ -9,15 +9,15 @@ import { Notice } from '../ui/Notice';
 
 export function CompassHint(): ReactElement | null {
   const { compass } = useStrings();
-  const { source, isSensorMissing, isMagnetic, needsCalibration } = useFacingStore();
+  const { source, sensorProblem, isMagnetic, needsCalibration } = useFacingStore();
   const hints = {
     course: compass.course,
     heading: isMagnetic ? compass.magnetic : compass.flat,
-    north: isSensorMissing && compass.missingHint,
+    north: sensorProblem && compass.northUp,
   };
   return (
     <>
-      {isSensorMissing && <Notice text={compass.missing} />}
+      {sensorProblem && <Notice text={compass[sensorProblem]} />}
       {source === 'heading' && needsCalibration && <Notice text={compass.calibrate} />}
       {hints[source] && (
         <Label size="sm" tone="second" isCentred>

@@ -1,6 +1,6 @@
 /** The dial's arc, scale and marks, drawn in a 100 by 100 box. */
-import { type ReactElement, useEffect } from 'react';
-import Animated, { Easing, useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Line, Path, Text } from 'react-native-svg';
 
 import { usePalette, useSetting } from '@/hooks/usePreferences';
@@ -11,12 +11,12 @@ import { RADIANS } from '@/utils/geo/sphere';
 import { DIAL_STEPS, dialTop } from '@/utils/speed/dialScale';
 import { shownLimit } from '@/utils/speed/warning';
 
+import { createEasedValue } from '../position/easing';
+
 const SWEEP_DEG = 270;
 const RADIUS = 45;
 const THICKNESS = 4.4;
 const ARC_LENGTH = RADIUS * SWEEP_DEG * RADIANS;
-/** The digits change at once; only the arc eases, and it is done well before the next fix. */
-const EASE = { duration: 400, easing: Easing.out(Easing.cubic) };
 
 /** `share` runs from 0 at the start of the scale to 1 at its top. */
 function spot(share: number, radius: number): { x: number; y: number } {
@@ -32,12 +32,17 @@ function arcFrom(share: number): string {
 const STROKE = { fill: 'none', strokeWidth: THICKNESS, strokeLinecap: 'round' } as const;
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-function SpeedArc({ top }: { top: number }): ReactElement {
+/** The digits change at once; only the arc eases. */
+function SpeedArc({ top, size }: { top: number; size: number }): ReactElement {
   const palette = usePalette();
   const isOver = useIsOverLimit();
   const share = (Number(useSpeedText('speedMps')) || 0) / top;
-  const shown = useSharedValue(share);
-  useEffect(() => shown.set(withTiming(share, EASE)), [shown, share]);
+  const [{ value: shown, moveTo }] = useState(() => createEasedValue(share));
+  const lastShare = useRef(share);
+  useEffect(() => {
+    moveTo(share, (Math.abs(share - lastShare.current) * ARC_LENGTH * size) / 100);
+    lastShare.current = share;
+  }, [moveTo, share, size]);
   const animatedProps = useAnimatedProps(() => ({
     strokeDashoffset: ARC_LENGTH * (1 - shown.get()),
     strokeOpacity: shown.get() > 0 ? 1 : 0,
@@ -72,7 +77,7 @@ export function DialFace({ size }: { size: number }): ReactElement {
           strokeLinecap="butt"
         />
       )}
-      <SpeedArc top={top} />
+      <SpeedArc top={top} size={size} />
       {Array.from({ length: DIAL_STEPS + 1 }, (_, step) => {
         const { x, y } = spot(step / DIAL_STEPS, RADIUS - 8.6);
         return (

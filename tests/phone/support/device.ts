@@ -12,8 +12,19 @@ export function newDevice() {
     isLocationOn: true,
     watches: new Set<{ options: object; onFix: (fix: object) => void; onError: (reason: string) => void }>(),
     watchesStarted: 0,
-    headingWatches: new Set<(heading: object) => void>(),
-    orientation: 'PORTRAIT_UP',
+    headingWatches: new Set<{ onHeading: (heading: object) => void; onError?: (reason: string) => void }>(),
+    /** From the top of the device to the top of the screen. */
+    rotationDeg: 0,
+    /** iOS's orientation library knows nothing until the screen has turned once. */
+    hasRotated: false,
+    motionListeners: new Set<(motion: object) => void>(),
+    screen: { width: 390, height: 844 },
+    /** The app's share of the screen, in split screen. */
+    window: null as { width: number; height: number } | null,
+    /** The link that Android's activity was last given. */
+    launchUrl: null as string | null,
+    isSplashUp: true,
+    homeBarHeight: 0,
     appStateListeners: new Set<(state: string) => void>(),
     language: 'en-GB',
     isOnline: true,

@@ -14,7 +14,7 @@ jest.mock('expo-location', () => {
   const permission = async () => ({
     status: mockDevice.permission,
     granted: mockDevice.permission === 'granted',
-    canAskAgain: mockDevice.canAskAgain,
+    canAskAgain: mockDevice.permission !== 'denied' || mockDevice.canAskAgain,
     ...(isIos
       ? { ios: { accuracy: mockDevice.isApproximate ? 'reduced' : 'full' } }
       : { android: { accuracy: mockDevice.isApproximate ? 'coarse' : 'fine' } }),
@@ -34,7 +34,8 @@ jest.mock('expo-location', () => {
       mockDevice.watchesStarted += 1;
       return subscribe(mockDevice.watches, { options, onFix, onError });
     },
-    watchHeadingAsync: async (onHeading) => subscribe(mockDevice.headingWatches, onHeading),
+    watchHeadingAsync: async (onHeading, onError) =>
+      subscribe(mockDevice.headingWatches, { onHeading, onError }),
     geocodeAsync: async (text) => {
       if (!isIos && mockDevice.permission !== 'granted') throw { code: 'ERR_LOCATION_UNAUTHORIZED' };
       return mockDevice.geocode(text);
@@ -45,8 +46,42 @@ jest.mock('expo-location', () => {
 
 jest.mock('expo-screen-orientation', () => {
   const { Orientation } = jest.requireActual('expo-screen-orientation/src/ScreenOrientation.types');
-  return { Orientation, getOrientationAsync: async () => Orientation[mockDevice.orientation] };
+  const names = ['PORTRAIT_UP', 'LANDSCAPE_RIGHT', 'PORTRAIT_DOWN', 'LANDSCAPE_LEFT'];
+  function orientationName() {
+    const quarters = mockDevice.rotationDeg / 90;
+    if (require('react-native').Platform.OS === 'ios')
+      return mockDevice.hasRotated ? names[quarters] : 'UNKNOWN';
+    // Android guesses from the window's shape how the device is built.
+    const { width, height } = mockDevice.window ?? mockDevice.screen;
+    return names[(quarters + Number(width > height !== (quarters % 2 === 1))) % 4];
+  }
+  return { Orientation, getOrientationAsync: async () => Orientation[orientationName()] };
 });
+
+jest.mock('expo-sensors', () => ({
+  DeviceMotion: {
+    addListener(listener) {
+      const { rotationDeg, motionListeners } = mockDevice;
+      const frames = setInterval(
+        () => listener({ orientation: rotationDeg === 270 ? -90 : rotationDeg }),
+        16,
+      );
+      motionListeners.add(listener);
+      return { remove: () => (clearInterval(frames), motionListeners.delete(listener)) };
+    },
+  },
+}));
+
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  getLinkingURL: () => mockDevice.launchUrl,
+  clearInitialURL: () => void (mockDevice.launchUrl = null),
+}));
+
+jest.mock('expo-splash-screen', () => ({
+  preventAutoHideAsync: async () => void (mockDevice.isSplashUp = true),
+  hide: () => void (mockDevice.isSplashUp = false),
+}));
 
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: mockDevice.language, regionCode: 'FR' }],
@@ -110,3 +145,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: sized(78),
   };
 });
+
+jest.mock('react-native-safe-area-context', () => ({
+  ...jest.requireActual('react-native-safe-area-context'),
+  useSafeAreaInsets: () => ({ top: 0, left: 0, right: 0, bottom: mockDevice.homeBarHeight }),
+}));

@@ -6,10 +6,15 @@ function handOver(what) {
   device.widget = what;
 }
 
+export function reportDimensions() {
+  const metrics = (size) => ({ ...size, scale: 3, fontScale: 1 });
+  const { screen, window } = device;
+  require('react-native').Dimensions.set({ window: metrics(window ?? screen), screen: metrics(screen) });
+}
+
 export function fakeNativeModules() {
   const {
     AppState,
-    Dimensions,
     Linking,
     NativeModules,
     Platform,
@@ -17,8 +22,7 @@ export function fakeNativeModules() {
     TurboModuleRegistry,
     Vibration,
   } = require('react-native');
-  const size = { width: 390, height: 844, scale: 3, fontScale: 1 };
-  Dimensions.set({ window: size, screen: size });
+  reportDimensions();
 
   AppState.addEventListener = (event, listener) => {
     if (event === 'change') device.appStateListeners.add(listener);

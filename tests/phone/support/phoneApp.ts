@@ -3,7 +3,7 @@ import type { Point } from '../../../src/types/position';
 import { createFakeStorage } from '../../support/fakeStorage';
 import { LOUVRE, offset, type Saved, storageOf } from '../../support/samples';
 import { device, newDevice } from './device';
-import { fakeNativeModules } from './nativeModules';
+import { fakeNativeModules, reportDimensions } from './nativeModules';
 
 export { device };
 export const isIos = require('react-native').Platform.OS === 'ios';
@@ -29,6 +29,7 @@ export function resetApp() {
   jest.clearAllTimers();
   device.watches.clear();
   device.headingWatches.clear();
+  device.motionListeners.clear();
   jest.resetModules();
   fakeNativeModules();
 }
@@ -52,6 +53,7 @@ export async function launch(initialUrl = '/') {
     await act(async () => void action());
     await wait(ms);
   };
+  const emit = (event, body?) => require('react-native').DeviceEventEmitter.emit(event, body);
   const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
   // What each platform reports for a value that it does not know.
   const unknown = isIos ? -1 : 0;
@@ -99,13 +101,26 @@ export async function launch(initialUrl = '/') {
     face: (trueHeading: number, rest = {}) =>
       perform(
         () =>
-          device.headingWatches.forEach((emit) => emit({ trueHeading, magHeading: 0, accuracy: 3, ...rest })),
+          device.headingWatches.forEach(({ onHeading }) =>
+            onHeading({ trueHeading, magHeading: 0, accuracy: 3, ...rest }),
+          ),
         400,
       ),
     resize(width: number, height: number) {
-      const size = { width, height, scale: 3, fontScale: 1 };
-      return perform(() => require('react-native').Dimensions.set({ window: size, screen: size }));
+      device.screen = { width, height };
+      return perform(reportDimensions);
     },
+    /** Turns the screen until its top is this far from the top of the device. */
+    rotateScreen(rotationDeg: number) {
+      const { width, height } = device.screen;
+      if ((rotationDeg - device.rotationDeg) % 180 !== 0) device.screen = { width: height, height: width };
+      Object.assign(device, { rotationDeg, hasRotated: true });
+      return perform(reportDimensions, 600);
+    },
+    /** Android's Back button or gesture. */
+    hardwareBack: () => perform(() => emit('hardwareBackPress')),
+    setKeyboard: (isUp: boolean) =>
+      perform(() => emit(isUp ? 'keyboardDidShow' : 'keyboardDidHide', { endCoordinates: { height: 200 } })),
     setAppState: (state: string) =>
       perform(() => device.appStateListeners.forEach((listener) => listener(state))),
     /** Where an arrow points once it has settled, in degrees clockwise from the top of the screen. */
