@@ -1,5 +1,6 @@
 /** The settings, and the colours and language that follow from them and the device. */
-import { useColorScheme } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance } from 'react-native';
 
 import { type Strings, stringsFor } from '@/i18n';
 import { useLocaleStore } from '@/stores/locale';
@@ -11,9 +12,16 @@ export function useSetting<Key extends keyof Settings>(key: Key): Settings[Key] 
   return useSettingsStore((state) => state.value[key]);
 }
 
+function watchColorScheme(onChange: () => void): () => void {
+  const subscription = Appearance.addChangeListener(onChange);
+  return () => subscription.remove();
+}
+
 export function useColorMode(): 'light' | 'dark' {
   const appearance = useSetting('appearance');
-  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  // In a browser, `useColorScheme` misses a change that comes while its page is covered.
+  const system =
+    useSyncExternalStore(watchColorScheme, Appearance.getColorScheme) === 'dark' ? 'dark' : 'light';
   return appearance === 'system' ? system : appearance;
 }
 

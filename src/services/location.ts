@@ -5,6 +5,8 @@ import { Linking, Platform } from 'react-native';
 import type { LocationService } from '@/types/device';
 import type { Access } from '@/types/position';
 
+import { loadLastPosition } from './storage/lastPosition';
+
 /** Every lower accuracy brings a distance filter on Android, and fixes then stop when the user does. */
 const WATCH_OPTIONS: Location.LocationOptions = {
   accuracy: Location.Accuracy.BestForNavigation,
@@ -31,8 +33,11 @@ export const locationService: LocationService = {
   },
 
   async askAccess() {
-    const { status } = await Location.getForegroundPermissionsAsync();
-    if (status === Location.PermissionStatus.UNDETERMINED) await Location.requestForegroundPermissionsAsync();
+    const { status, granted, canAskAgain } = await Location.getForegroundPermissionsAsync();
+    if (granted || !canAskAgain) return;
+    // Android's lapsed "Only this time" reads as denied. A refusal erases the stored position, and a lapse does not.
+    if (status === Location.PermissionStatus.UNDETERMINED || (await loadLastPosition()))
+      await Location.requestForegroundPermissionsAsync();
   },
 
   async resolveAccess(access) {

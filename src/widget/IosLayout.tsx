@@ -48,7 +48,9 @@ function IosLayout({ content, palettes }: IosLayoutProps, environment: WidgetEnv
           <Text modifiers={small}>{content.asOf}</Text>
         </HStack>
       </Link>
-      {content.rows.length === 0 && <Text modifiers={small}>{content.hint}</Text>}
+      {content.rows.length === 0 && (
+        <Text modifiers={[font({ size: 12 }), foregroundStyle(palette.second)]}>{content.hint}</Text>
+      )}
       {content.rows.map((row) => (
         <Link key={row.link} destination={row.link}>
           <HStack>

@@ -53,7 +53,7 @@ export function widgetContent(
         link: `${scheme}:///place/${encodeURIComponent(place.id)}`,
       };
     }),
-    hint: strings.widget.empty,
+    hint: places.length > 0 ? strings.widget.noneChosen : strings.widget.empty,
   };
 }
 

@@ -1,5 +1,5 @@
 import { LOUVRE, place } from '../support/samples';
-import { device, isIos, open } from './support/phoneApp';
+import { device, isIos, launch, open } from './support/phoneApp';
 
 const tower = { places: [place('Tower')] };
 
@@ -24,6 +24,8 @@ test('no sensor runs in the background, and the position is old on return', asyn
 
 test('the warning vibrates once, and driving writes to storage once in 30 s', async () => {
   const app = await open('/speedometer', { settings: { warnAboveKmh: 50 } });
+  // The start has written the settings' spare copy.
+  device.storage.writes.length = 0;
   await app.drive([49, 51, 50, ...Array(26).fill(51)].map((kmh) => kmh / 3.6));
   expect([device.vibrations, device.storage.writes]).toEqual([1, ['ddf.position']]);
 });
@@ -59,6 +61,36 @@ test('permission withdrawn mid-drive blanks the figures and erases the stored po
   await app.fix(LOUVRE);
   expect([app.text('place-distance'), device.prompts]).toEqual(['3.2 km', 0]);
 });
+
+test('leaving and returning at once leaves one watch of each kind, and leaving at once leaves none', async () => {
+  const app = await open();
+  const flick = (...states) =>
+    app.perform(() =>
+      states.forEach((state) => device.appStateListeners.forEach((listener) => listener(state))),
+    );
+  await flick('background', 'active', 'background', 'active');
+  expect([device.watches.size, device.headingWatches.size]).toEqual([1, 1]);
+  await flick('background', 'active', 'background');
+  expect([device.watches.size, device.headingWatches.size, device.motionListeners.size]).toEqual([0, 0, 0]);
+});
+
+if (!isIos) {
+  test('once "Only this time" has lapsed the next launch asks again, and after a refusal none does', async () => {
+    const lapse = (answerToPrompt) =>
+      Object.assign(device, { permission: 'denied', canAskAgain: true, answerToPrompt });
+    await (await open('/', tower)).fix(LOUVRE);
+    lapse('granted');
+    let app = await launch();
+    expect([device.prompts, app.text('place-distance')]).toEqual([1, '3.2 km']);
+
+    lapse('denied');
+    app = await launch();
+    await app.setAppState('background');
+    await app.setAppState('active');
+    app = await launch();
+    expect([device.prompts, app.has(/permission is denied/)]).toEqual([2, true]);
+  });
+}
 
 test('location switched off has its own banner and remedy', async () => {
   const app = await open('/', tower, { isLocationOn: false });

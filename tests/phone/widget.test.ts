@@ -63,6 +63,11 @@ test('with no places it gives a hint, in the language of the app and in both loo
   expect(JSON.stringify(homeScreen('dark').tree)).toMatch(/818cf8/i);
 });
 
+test('with every place unticked it says where to choose some', async () => {
+  await open('/', { places: [place('Tower', EIFFEL, { showOnWidget: false })] });
+  expect(homeScreen().texts[2]).toBe('Choose places for the widget in Display settings.');
+});
+
 test('a long name is kept to one line', async () => {
   const name = 'W'.repeat(40);
   await open('/', { places: [place(name)] });
@@ -112,5 +117,19 @@ if (isIos) {
     await refreshHeadless();
     expect(homeScreen().rows[0].texts).toEqual(['Tower', '--', '--']);
     expect([device.storage.writes, device.watchesStarted]).toEqual([[], 0]);
+  });
+
+  test("a refresh leaves the widget alone when the places are a newer version's", async () => {
+    install(tower);
+    await refreshHeadless();
+    device.storage.items.set('ddf.places', JSON.stringify({ version: 99, data: { places: [] } }));
+    await refreshHeadless();
+    expect(homeScreen().names).toEqual(['Tower']);
+  });
+
+  test('a row opens its place when the router has stopped waiting for the link, and only that once', async () => {
+    install(tower, { launchUrl: 'distancefinder:///place/tower' });
+    expect((await launch('/')).getPathname()).toBe('/place/tower');
+    expect((await launch('/')).getPathname()).toBe('/');
   });
 }

@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsKeyboardUp } from '@/hooks/useIsKeyboardUp';
 import { usePalette, useStrings } from '@/hooks/usePreferences';
 import { locationService } from '@/services/location';
 import { BAR_TEXT_GROWTH, space, TOUCH } from '@/theme/metrics';
@@ -33,6 +34,8 @@ export function Screen({ title, toolbar, status, isBare, children }: ScreenProps
   const { page, bar, rule, tint } = usePalette();
   const { common } = useStrings();
   const insets = useSafeAreaInsets();
+  // The keyboard covers the home bar.
+  const paddingBottom = useIsKeyboardUp() ? 0 : insets.bottom;
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
   const back = <IconOnlyButton label={common.back} icon="arrow-back" onPress={goBack} />;
   // The bar's two ends are equally wide, to keep the title in the middle.
@@ -75,7 +78,7 @@ export function Screen({ title, toolbar, status, isBare, children }: ScreenProps
           {common.simulated}
         </Label>
       )}
-      <View style={[styles.fill, sides, { paddingBottom: insets.bottom }]}>
+      <View testID="page" style={[styles.fill, sides, { paddingBottom }]}>
         <StorageNotice />
         <View style={styles.fill}>
           <PageBody>{children}</PageBody>

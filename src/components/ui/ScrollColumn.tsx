@@ -1,7 +1,8 @@
 /** A page's scrolling body, and the bar of buttons that stays under it. */
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { ScrollView, StyleSheet, type ViewStyle } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native';
 
+import { useIsKeyboardUp } from '@/hooks/useIsKeyboardUp';
 import { COLUMN, space } from '@/theme/metrics';
 
 import { WrapRow } from './Panel';
@@ -22,12 +23,18 @@ export function ScrollColumn({
   );
 }
 
+/** Under this height, as on a phone in landscape, the keyboard and the bar would leave no room for a field. */
+const BAR_WITH_KEYBOARD_FROM = 500;
+
 export function BottomBar({ children }: { children: ReactNode }): ReactElement {
-  return <WrapRow style={[CENTRED, styles.bar]}>{children}</WrapRow>;
+  const { height } = useWindowDimensions();
+  const isHidden = useIsKeyboardUp() && height < BAR_WITH_KEYBOARD_FROM;
+  return <WrapRow style={[CENTRED, styles.bar, isHidden && styles.hidden]}>{children}</WrapRow>;
 }
 
 const styles = StyleSheet.create({
   body: { gap: space.md, padding: space.md },
+  hidden: { display: 'none' },
   bar: {
     alignItems: 'center',
     paddingHorizontal: space.md,

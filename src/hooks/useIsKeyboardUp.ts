@@ -1,0 +1,15 @@
+/** Whether the on-screen keyboard is showing. */
+import { useSyncExternalStore } from 'react';
+import { Keyboard } from 'react-native';
+
+function subscribe(onChange: () => void): () => void {
+  const subscriptions = [
+    Keyboard.addListener('keyboardDidShow', onChange),
+    Keyboard.addListener('keyboardDidHide', onChange),
+  ];
+  return () => subscriptions.forEach((subscription) => subscription.remove());
+}
+
+export function useIsKeyboardUp(): boolean {
+  return useSyncExternalStore(subscribe, () => Keyboard.isVisible());
+}
