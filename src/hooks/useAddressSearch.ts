@@ -10,7 +10,7 @@ type Search =
   | { state: 'found'; matches: AddressMatch[] }
   | { state: 'failed'; failure: GeocodeFailure };
 
-interface AddressSearch {
+export interface AddressSearch {
   search: Search;
   start: (text: string) => Promise<void>;
   clear: () => void;

@@ -6,11 +6,14 @@ import { PlaceForm } from '@/components/form/PlaceForm';
 import { Screen } from '@/components/frame/Screen';
 import { useStrings } from '@/hooks/usePreferences';
 
+/** A parameter that a link repeats is kept whole, in a form that the field refuses. */
+const asText = (param: string | string[] = ''): string => [param].flat().join(' or ');
+
 export function AddPlaceScreen(): ReactElement {
   const { lat, lon } = useLocalSearchParams();
   return (
     <Screen title={useStrings().list.add}>
-      <PlaceForm pressed={typeof lat === 'string' && typeof lon === 'string' ? { lat, lon } : undefined} />
+      <PlaceForm linked={lat || lon ? { lat: asText(lat), lon: asText(lon) } : undefined} />
     </Screen>
   );
 }

@@ -1,20 +1,22 @@
 /** Finds a position by its address. */
 import type { ReactElement } from 'react';
 
-import { useAddressSearch } from '@/hooks/useAddressSearch';
 import { useStrings } from '@/hooks/usePreferences';
 import { resolveAccess } from '@/stores/tracker';
+import { isSamePoint } from '@/utils/format/coordinates';
 
 import { ActionButton } from '../ui/ActionButton';
 import { Field, ErrorText } from '../ui/Field';
 import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Panel';
-import { CheckRow } from '../ui/CheckRow';
+import { AddressMatchRow } from './AddressMatchRow';
 import type { FormPartProps } from './types';
 
-export function AddressTab({ form: { draft, change }, hasTried }: FormPartProps): ReactElement {
+export function AddressTab({ form: state, hasTried }: FormPartProps): ReactElement {
+  const { draft, change, position, isAddressUnpicked, pickAddress } = state;
   const { form } = useStrings();
-  const { search, start, clear } = useAddressSearch();
+  const { search, start, clear } = state.addressSearch;
+  const needsPick = hasTried && (!position || isAddressUnpicked);
   const run = (): Promise<void> => start(draft.query);
   const allow = { label: form.allow, onPress: () => resolveAccess().then(run) };
 
@@ -24,12 +26,10 @@ export function AddressTab({ form: { draft, change }, hasTried }: FormPartProps)
         label={form.address}
         testID="input-address"
         value={draft.query}
-        error={
-          search.state === 'blank' ? form.typeAddress : hasTried && !draft.address ? form.pickAddress : null
-        }
+        error={search.state === 'blank' ? form.typeAddress : needsPick ? form.pickAddress : null}
         onChangeText={(query) => {
           clear();
-          change({ query, address: null });
+          change({ query });
         }}
         onSubmitEditing={run}
         returnKeyType="search"
@@ -51,13 +51,15 @@ export function AddressTab({ form: { draft, change }, hasTried }: FormPartProps)
       {search.state === 'found' && search.matches.length === 0 && <ErrorText>{form.noMatches}</ErrorText>}
       {search.state === 'found' && search.matches.length > 0 && (
         <Section title={form.matches}>
-          {search.matches.map(({ label, lat, lon }, index) => (
-            <CheckRow
+          {search.matches.map((match, index) => (
+            <AddressMatchRow
               key={index}
-              kind="radio"
-              label={label}
-              isChecked={draft.address?.lat === lat && draft.address.lon === lon}
-              onPress={() => change({ address: { lat, lon, source: 'address', address: label } })}
+              match={match}
+              hasTwin={search.matches.some(
+                (other) => other.label === match.label && !isSamePoint(other, match),
+              )}
+              isChecked={position !== null && isSamePoint(position.location, match)}
+              onPress={() => pickAddress(match)}
             />
           ))}
         </Section>

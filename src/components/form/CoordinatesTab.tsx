@@ -3,9 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { Platform } from 'react-native';
 
 import { useStrings } from '@/hooks/usePreferences';
-import { formatDegreesBriefly } from '@/utils/format/coordinates';
-import { type Axis, AXIS_LIMIT } from '@/utils/geo/parseAngle';
-import { parsePair } from '@/utils/geo/parseCoordinates';
+import type { Axis } from '@/types/coordinates';
+import { AXIS_LIMIT } from '@/utils/geo/parseAngle';
 
 import { Field } from '../ui/Field';
 import { Label } from '../ui/Label';
@@ -22,24 +21,24 @@ function isKeystroke(before: string, after: string): boolean {
   return shorter.slice(same) === longer.slice(same + 1);
 }
 
-export function CoordinatesTab({
-  form: { draft, change, coordinates },
-  hasTried,
-}: FormPartProps): ReactElement {
+export function CoordinatesTab({ form: state, hasTried }: FormPartProps): ReactElement {
+  const { texts, issues, setText, fillBothFields } = state;
   const { form } = useStrings();
   const [typingIn, setTypingIn] = useState<Axis | null>(null);
 
-  function spread(text: string): boolean {
-    const pair = parsePair(text);
-    if (pair) change({ lat: formatDegreesBriefly(pair.lat), lon: formatDegreesBriefly(pair.lon) });
-    return pair !== null;
+  /** What is being typed is not whole until the field is left. A paste is judged at once. */
+  function changeText(axis: Axis, text: string): void {
+    const isTyped = isKeystroke(texts[axis], text);
+    setTypingIn(isTyped ? axis : null);
+    if (isTyped || !fillBothFields(text)) setText(axis, text);
   }
 
   function errorAt(field: Axis): string | null {
-    const issue = coordinates.issues[field];
+    const issue = issues[field];
     const isEarly = typingIn === field || issue?.problem === 'missing';
     if (!issue || (isEarly && !hasTried)) return null;
-    return form.problems[issue.problem](form.axes[issue.axis], AXIS_LIMIT[issue.axis]);
+    const axis = issue.axis ?? field;
+    return form.problems[issue.problem](form.axes[axis], AXIS_LIMIT[axis]);
   }
 
   return (
@@ -49,16 +48,12 @@ export function CoordinatesTab({
           key={axis}
           label={form.axes[axis]}
           testID={`input-${axis}`}
-          value={draft[axis]}
+          value={texts[axis]}
           error={errorAt(axis)}
-          // A pair that is being typed is not whole until the field is left.
-          onChangeText={(text) =>
-            (!isKeystroke(draft[axis], text) && spread(text)) || change({ [axis]: text })
-          }
-          onFocus={() => setTypingIn(axis)}
+          onChangeText={(text) => changeText(axis, text)}
           onBlur={() => {
             setTypingIn(null);
-            if (coordinates.point) spread(draft[axis]);
+            if (state.position) fillBothFields(texts[axis]);
           }}
           keyboardType={KEYBOARD}
           autoCapitalize="characters"

@@ -1,5 +1,5 @@
 /** Takes the position where the user stands. */
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { usePositionCapture } from '@/hooks/usePositionCapture';
 import { useSetting, useStrings } from '@/hooks/usePreferences';
@@ -10,14 +10,12 @@ import { AccessNotice } from '../position/AccessNotice';
 import { AwaitingFix } from '../position/AwaitingFix';
 import { ActionButton } from '../ui/ActionButton';
 import { ErrorText } from '../ui/Field';
-import { Label } from '../ui/Label';
 import type { FormPartProps } from './types';
 
-export function CurrentTab({ form: { draft, change }, hasTried }: FormPartProps): ReactElement {
+export function CurrentTab({ form: { position, setPosition }, hasTried }: FormPartProps): ReactElement {
   const { form, fix: words, common } = useStrings();
   const unit = useSetting('unit');
   const { isWaiting, take, cancel } = usePositionCapture();
-  const [note, setNote] = useState<{ text: string; isPoor: boolean } | null>(null);
 
   async function takePosition(): Promise<void> {
     const taken = await take();
@@ -28,10 +26,12 @@ export function CurrentTab({ form: { draft, change }, hasTried }: FormPartProps)
       !(await ask({ title: words.oldTitle, body: ageWarning, confirm: words.useOld, cancel: common.cancel }))
     )
       return;
-    change({ current: { lat: fix.lat, lon: fix.lon, source: 'current', address: null } });
-    const text =
-      accuracyWarning ?? (fix.accuracyM === null ? '' : words.accuracy(formatShort(fix.accuracyM, unit)));
-    setNote({ text, isPoor: accuracyWarning !== null });
+    const accuracyM = accuracyWarning ? null : fix.accuracyM;
+    setPosition({
+      location: { lat: fix.lat, lon: fix.lon, source: 'current', address: null },
+      accuracy: accuracyM === null ? undefined : words.accuracy(formatShort(accuracyM, unit)),
+      warning: [ageWarning, accuracyWarning].filter(Boolean).join(' ') || undefined,
+    });
   }
 
   return (
@@ -48,12 +48,7 @@ export function CurrentTab({ form: { draft, change }, hasTried }: FormPartProps)
           onPress={takePosition}
         />
       )}
-      {note && (
-        <Label size="sm" weight="600" tone={note.isPoor ? 'caution' : 'good'}>
-          {note.text}
-        </Label>
-      )}
-      {hasTried && !draft.current && <ErrorText>{form.needFix}</ErrorText>}
+      {hasTried && !position && <ErrorText>{form.needFix}</ErrorText>}
     </>
   );
 }

@@ -19,7 +19,7 @@ interface DetailFieldsProps extends FormPartProps {
 }
 
 export function DetailFields({
-  form: { draft, change, details },
+  form: { draft, change, details, name, isNameSuggested },
   hasTried,
   nameRef,
   noteRef,
@@ -36,9 +36,10 @@ export function DetailFields({
         ref={nameRef}
         label={form.name}
         testID="input-name"
-        value={draft.name}
+        value={name}
+        selectTextOnFocus={isNameSuggested}
         error={nameFault && nameErrors[nameFault]}
-        onChangeText={(name) => change({ name })}
+        onChangeText={(typed) => change({ name: typed })}
         returnKeyType="done"
       />
       <Field
@@ -57,7 +58,7 @@ export function DetailFields({
           names={categories}
           icons={CATEGORY_ICONS}
           minWidth={70}
-          chosen={draft.category}
+          chosen={details.category}
           onChoose={(category) => change({ category })}
         />
       </Section>

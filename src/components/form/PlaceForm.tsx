@@ -3,10 +3,11 @@ import { type ReactElement, useRef, useState } from 'react';
 import type { ScrollView, TextInput } from 'react-native';
 
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { type FormStart, usePlaceForm } from '@/hooks/usePlaceForm';
+import type { FormStart } from '@/hooks/useFormPosition';
+import { usePlaceForm } from '@/hooks/usePlaceForm';
 import { useStrings } from '@/hooks/usePreferences';
 import { useListFullAlert } from '@/hooks/useListFullAlert';
-import { addPlace, editPlace, removePlace, usePlacesStore } from '@/stores/places';
+import { removePlace } from '@/stores/places';
 import { ask } from '@/stores/question';
 import type { Place } from '@/types/place';
 import { nameProblem } from '@/utils/places/details';
@@ -40,16 +41,14 @@ export function PlaceForm(start: FormStart): ReactElement {
 
   function showFirstError(): void {
     setTried(true);
-    if (!form.spot) scroller.current?.scrollTo({ y: 0 });
+    if (!form.position || form.isAddressUnpicked) scroller.current?.scrollTo({ y: 0 });
     else (nameProblem(form.details.name) ? nameRef : noteRef).current?.focus();
   }
 
   function save(): void {
-    if (!form.result) return showFirstError();
+    if (!form.save) return showFirstError();
     if (isSaved.current) return;
-    // Another browser tab may have deleted the place meanwhile; the user's text is then saved afresh.
-    const existing = usePlacesStore.getState().value.find(({ id }) => id === place?.id);
-    isSaved.current = existing ? editPlace(existing.id, form.result) : addPlace(form.result);
+    isSaved.current = form.save();
     if (isSaved.current) leave();
     else alertListFull();
   }
@@ -80,7 +79,7 @@ export function PlaceForm(start: FormStart): ReactElement {
           onChoose={form.setTab}
         />
         <Tab form={form} hasTried={hasTried} />
-        {form.spot && <LocationPreview spot={form.spot} />}
+        {form.position && <LocationPreview position={form.position} />}
         <DetailFields form={form} hasTried={hasTried} nameRef={nameRef} noteRef={noteRef} />
       </ScrollColumn>
       <BottomBar>

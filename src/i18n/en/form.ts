@@ -21,7 +21,7 @@ export const formStrings = {
     needFix: 'Take your position first.',
     axes: { lat: 'Latitude', lon: 'Longitude' },
     coordinatesHint:
-      'Decimal degrees, or degrees, minutes and seconds. A whole pair can be pasted into either field.',
+      'Decimal degrees, or degrees, minutes and seconds. A whole pair, a map link or a plus code can be pasted into either field.',
     problems: {
       missing: (axis: string): string => `${axis} is missing.`,
       unreadable: (): string => 'This is not a coordinate. Try 48.8584 or 48°51\'30"N.',
@@ -30,9 +30,33 @@ export const formStrings = {
       signClash: (): string => 'The sign and the letter disagree. Keep just one of them.',
       wrongAxis: (): string => 'Latitude takes N or S, and longitude takes E or W.',
       ambiguous: (): string => 'This can be read in more than one way. Put each half in its own field.',
-      link: (): string => 'This is a web link. Copy the coordinates from that page instead.',
+      tooLong: (): string => 'This text is too long. Paste just the coordinates or the link.',
+      swapped: (): string =>
+        'Latitude must be between −90 and 90. The two may be swapped: latitude goes first.',
+      lonFirst: (): string => 'This format may put the longitude first. Put each half in its own field.',
+      dash: (): string =>
+        'A dash here may be a minus or a separator. Remove it, or join it to its number: 48.85, -2.29.',
+      secondsOrDecimals: (): string =>
+        'The last digits may be decimals that lost their point. Write 51.030 for decimal minutes, or 51\'30" for seconds.',
+      secondsOrSouth: (): string => 'The last S may be a unit or south. Use symbols, as in 33°55\'12"S.',
+      pairOrMinutes: (): string =>
+        "This may be a whole pair, or degrees and minutes. Put a comma between a pair, or write minutes as 52°13.4'.",
+      foreignLetter: (): string =>
+        'This names a direction in another way, such as O or V, whose meaning depends on the language. Use N, S, E and W.',
+      several: (): string => 'This holds more than one position. Keep just one.',
+      link: (): string => 'No position can be read from this link. Open it and copy the coordinates.',
+      shortLink: (): string => 'A short link does not show its position. Open it and copy the coordinates.',
+      shortPlusCode: (): string =>
+        'A short plus code needs its first four characters. Use the full code, such as 8FW4V75V+9R.',
+      badPlusCode: (): string => 'This is not a valid plus code. Check it for a wrong character.',
+      grid: (): string => 'UTM and other grid references are not read. Use latitude and longitude.',
       twoPositions: (): string =>
         'This field holds a whole pair. Clear the other field, or keep one half here.',
+    },
+    remarks: {
+      centre: 'This is only the centre of a map view or an area, not a pin.',
+      minutes: 'Two numbers in one field were read as degrees and minutes.',
+      decimalComma: 'The comma was read as a decimal point.',
     },
     name: 'Name',
     nameMissing: 'Give the place a name.',

@@ -13,3 +13,8 @@ export function formatDegreesBriefly(degrees: number): string {
 export function formatPoint({ lat, lon }: Point): string {
   return `${formatDegrees(lat)}, ${formatDegrees(lon)}`;
 }
+
+/** Whether the two read the same on screen. */
+export function isSamePoint(a: Point, b: Point): boolean {
+  return formatPoint(a) === formatPoint(b);
+}
