@@ -36,6 +36,58 @@ test('with no navigation app the coordinates are offered for copying, and no vis
   expect([device.clipboard, storedPlaces()[0].visitCount]).toEqual(['48.858400, 2.294500', 0]);
 });
 
+const destination = () => device.storage.data('ddf.settings').destinationId;
+
+test('Navigate opens and counts once however fast it is pressed, and sets the destination', async () => {
+  const app = await open('/place/tower', tower);
+  await app.press('Navigate');
+  await app.wait(600);
+  await app.press('Navigate');
+  expect([device.opened.length, storedPlaces()[0].visitCount, destination()]).toEqual([1, 1, 'tower']);
+  await app.wait(2000);
+  await app.press('Navigate');
+  expect(device.opened).toHaveLength(2);
+});
+
+test('a button sets the destination and clears it', async () => {
+  const app = await open('/place/tower', tower);
+  await app.press('Set as destination');
+  expect(destination()).toBe('tower');
+  await app.press('Clear destination');
+  expect(destination()).toBeNull();
+});
+
+test('Mark visited can be undone, but not past a later visit, and the car has none', async () => {
+  const app = await open('/place/tower', { places: [place('Tower'), place('Car', LOUVRE, { isCar: true })] });
+  await app.press('Mark visited');
+  await app.press('Undo visit');
+  expect(storedPlaces()[0]).toMatchObject({ visitCount: 0, lastVisitedAt: null });
+  await app.press('Mark visited');
+  await app.press('Navigate');
+  expect([storedPlaces()[0].visitCount, app.has('Undo visit')]).toEqual([2, false]);
+  await app.press('Back');
+  await app.visit('/place/car');
+  expect([app.has('Navigate'), app.has(/visited/)]).toEqual([true, false]);
+});
+
+test('Share hands over text that the form reads back', async () => {
+  const app = await open('/place/p', { places: [place(AWKWARD_NAME, EIFFEL, { id: 'p' })] });
+  await app.press('Share');
+  const [{ message }] = device.shared;
+  expect(message).toContain(`${AWKWARD_NAME}\n48.858400, 2.294500\nhttps://`);
+  await app.visit('/place/new');
+  await app.tap('tab-coordinates');
+  await app.type('input-lat', message);
+  await app.tap('save-place');
+  expect(storedPlaces()).toMatchObject(Array(2).fill({ name: AWKWARD_NAME, ...EIFFEL }));
+});
+
+test('a refused copy says so', async () => {
+  const app = await open('/place/tower', tower, { isClipboardRefused: true });
+  await app.press('Copy');
+  expect([app.has(/^Could not copy/), app.has('Copied')]).toEqual([true, false]);
+});
+
 test('Compass opens with this place as its target', async () => {
   const app = await open('/place/tower', tower);
   await app.fix(LOUVRE);

@@ -13,15 +13,16 @@ import { formatDateTime } from '@/utils/format/time';
 import { PlacesMap } from '../map/PlacesMap';
 import { ActionButton } from '../ui/ActionButton';
 import { Label } from '../ui/Label';
-import { Section } from '../ui/Panel';
+import { GROW, Section, WrapRow } from '../ui/Panel';
 
 interface DetailFactsProps {
   place: Place;
   isCopied: boolean;
   onCopy: () => void;
+  onShare: () => void;
 }
 
-export function DetailFacts({ place, isCopied, onCopy }: DetailFactsProps): ReactElement {
+export function DetailFacts({ place, isCopied, onCopy, onShare }: DetailFactsProps): ReactElement {
   const { detail, form, time } = useStrings();
   const is24Hour = useLocaleStore((locale) => locale.is24Hour);
   const visits = usePositionStore(({ now }) =>
@@ -51,16 +52,22 @@ export function DetailFacts({ place, isCopied, onCopy }: DetailFactsProps): Reac
           <Label selectable style={styles.coordinates}>
             {formatPoint(place)}
           </Label>
-          <ActionButton
-            label={isCopied ? detail.copied : detail.copy}
-            icon={isCopied ? 'checkmark' : 'copy-outline'}
-            onPress={onCopy}
-          />
+          <WrapRow style={GROW}>
+            <ActionButton
+              label={isCopied ? detail.copied : detail.copy}
+              icon={isCopied ? 'checkmark' : 'copy-outline'}
+              onPress={onCopy}
+              style={GROW}
+            />
+            <ActionButton label={detail.share} icon="share-outline" onPress={onShare} style={GROW} />
+          </WrapRow>
         </View>
       </Section>
-      <Section title={detail.visits}>
-        <Label testID="detail-visits">{visits}</Label>
-      </Section>
+      {(!place.isCar || place.lastVisitedAt) && (
+        <Section title={detail.visits}>
+          <Label testID="detail-visits">{visits}</Label>
+        </Section>
+      )}
     </>
   );
 }

@@ -1,10 +1,12 @@
 /** One place, and what can be done with it. */
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { useStrings } from '@/hooks/usePreferences';
-import { copyText, openNavigation } from '@/services/handoff';
-import { countVisit } from '@/stores/places';
+import { useSetting, useStrings } from '@/hooks/usePreferences';
+import { copyText } from '@/services/clipboard';
+import { openNavigation, sharePlace } from '@/services/handoff';
+import { countVisit, findPlace } from '@/stores/places';
 import { ask } from '@/stores/question';
 import { changeSettings } from '@/stores/settings';
 import type { Place } from '@/types/place';
@@ -17,29 +19,41 @@ import { WrapRow, GROW } from '../ui/Panel';
 import { DetailFacts } from './DetailFacts';
 import { DetailMetrics } from './DetailMetrics';
 import { RoadButton } from './RoadButton';
+import { VisitButton } from './VisitButton';
+
+const APP_SWITCH_MS = 1500;
 
 export function PlaceDetail({ place }: { place: Place }): ReactElement {
   const { detail, compass, common } = useStrings();
   const [isCopied, setCopied] = useState(false);
-  const { id, visitCount } = place;
+  const isNavigating = useRef(false);
+  const { id } = place;
+  const isDestination = useSetting('destinationId') === id;
 
-  async function copy(): Promise<void> {
-    const hasCopied = await copyText(formatPoint(place));
+  async function copy(text: string): Promise<void> {
+    const hasCopied = await copyText(text);
     setCopied(hasCopied);
-    if (!hasCopied) void ask({ title: detail.copyFailed, body: formatPoint(place), confirm: common.ok });
+    if (!hasCopied) void ask({ title: detail.copyFailed, body: text, confirm: common.ok });
+  }
+
+  async function offerCopy(title: string, text: string): Promise<void> {
+    if (await ask({ title, body: text, confirm: detail.copy, cancel: common.close })) await copy(text);
   }
 
   async function navigate(): Promise<void> {
-    if (await openNavigation(place)) return void countVisit(place);
-    if (
-      await ask({
-        title: detail.noNavigator,
-        body: formatPoint(place),
-        confirm: detail.copy,
-        cancel: common.close,
-      })
-    )
-      await copy();
+    // The other app may take seconds to open, which invites a second press.
+    if (isNavigating.current) return;
+    isNavigating.current = true;
+    changeSettings({ destinationId: id });
+    const hasOpened = await openNavigation(place);
+    setTimeout(() => (isNavigating.current = false), hasOpened ? APP_SWITCH_MS : 0);
+    if (hasOpened) countVisit(findPlace(id) ?? place);
+    else await offerCopy(detail.noNavigator, formatPoint(place));
+  }
+
+  async function share(): Promise<void> {
+    const unshared = await sharePlace(place);
+    if (unshared) await offerCopy(detail.noShareSheet, unshared);
   }
 
   function pointAtPlace(): void {
@@ -54,21 +68,28 @@ export function PlaceDetail({ place }: { place: Place }): ReactElement {
         <DetailMetrics place={place} />
         <WrapRow>
           <ActionButton
+            label={isDestination ? detail.clearDestination : detail.setDestination}
+            icon={isDestination ? 'flag' : 'flag-outline'}
+            emphasis={isDestination ? 'tinted' : 'plain'}
+            onPress={() => changeSettings({ destinationId: isDestination ? null : id })}
+            style={styles.wholeLine}
+          />
+          <ActionButton
             label={detail.edit}
             icon="create-outline"
             testID="edit-place"
             onPress={() => router.navigate({ pathname: '/place/[id]/edit', params: { id } })}
             style={GROW}
           />
-          <ActionButton
-            label={visitCount > 0 ? `${detail.markVisited} (${visitCount})` : detail.markVisited}
-            icon="checkmark-circle-outline"
-            onPress={() => countVisit(place)}
-            style={GROW}
-          />
+          {!place.isCar && <VisitButton place={place} />}
           <RoadButton place={place} />
         </WrapRow>
-        <DetailFacts place={place} isCopied={isCopied} onCopy={copy} />
+        <DetailFacts
+          place={place}
+          isCopied={isCopied}
+          onCopy={() => copy(formatPoint(place))}
+          onShare={share}
+        />
       </ScrollColumn>
       <BottomBar>
         <ActionButton
@@ -89,3 +110,7 @@ export function PlaceDetail({ place }: { place: Place }): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  wholeLine: { width: '100%' },
+});
