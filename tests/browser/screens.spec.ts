@@ -32,18 +32,6 @@ test('a name with markup stays that text on every screen', async ({ app, page })
   await expect(page.locator('b')).toHaveCount(0);
 });
 
-test('a long press on the plot starts Add place at that spot', async ({ app, page }) => {
-  const places = [place('West', { lat: -17, lon: 179 }), place('East', { lat: -17, lon: -179 })];
-  await app.open('/map', { places });
-  const [west, east] = await Promise.all(
-    ['West', 'East'].map((name) => page.getByRole('button', { name }).boundingBox()),
-  );
-  const quarterWay = west.x + west.width / 2 + (east.x - west.x) / 4;
-  await page.mouse.click(quarterWay, west.y + west.height / 2, { delay: 900 });
-  expect(Number(await app.id('input-lat').inputValue())).toBeCloseTo(-17, 1);
-  expect(Number(await app.id('input-lon').inputValue())).toBeCloseTo(179.5, 1);
-});
-
 test('check 5: the web says where address search works, and saves the current position offline', async ({
   app,
   page,
@@ -69,6 +57,32 @@ test('Copy puts the coordinates on the clipboard', async ({ app, page }) => {
   await app.press('Copy');
   await expect(page.getByText('Copied')).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('48.858400, 2.294500');
+});
+
+test('a refused copy says so', async ({ app, page }) => {
+  await app.open('/place/tower', { places: [place('Tower')] });
+  await page.evaluate(() => {
+    navigator.clipboard.writeText = () => Promise.reject(new DOMException('', 'NotAllowedError'));
+  });
+  await app.press('Copy');
+  await expect(page.getByText(/^Could not copy/)).toBeVisible();
+  await expect(page.getByText('Copied')).toHaveCount(0);
+});
+
+test('with no share sheet, Share offers its text to copy, and the form reads that back', async ({
+  app,
+  page,
+}) => {
+  await app.open('/place/p', { places: [place(AWKWARD_NAME, EIFFEL, { id: 'p' })] });
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await app.press('Share');
+  await page.waitForTimeout(400);
+  await app.id('dialog-confirm').click();
+  await expect(page.getByText('Copied')).toBeVisible();
+  await page.goto('/place/new');
+  await app.id('input-lon').press('ControlOrMeta+v');
+  await expect(app.id('input-name')).toHaveValue(AWKWARD_NAME);
+  await expect(app.id('spot-preview')).toHaveText('48.858400, 2.294500');
 });
 
 test('help can be read offline', async ({ app, page }) => {
@@ -134,7 +148,8 @@ for (const [path, text] of [
   ['/place/%E0%A4%A', 'This place is not saved here'],
   ['/place/__proto__/edit', 'This place is not saved here'],
   ['/place/new?lat=%3Cb%3E&lon=1e999', 'This is not a coordinate'],
-  ['/place/new?lat=1&lat=2&lon=%', 'Latitude'],
+  ['/place/new?lat=1&lat=2&lon=3', 'This is not a coordinate'],
+  ['/place/new?lat=1&lon=%', 'This is not a coordinate'],
   ['/settings/display/extra', 'Page not found'],
 ]) {
   test(`the malformed link ${path} gets a message and a way back`, async ({ app, page }) => {

@@ -1,13 +1,11 @@
 /** The places under a tapped pin. */
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { useStrings } from '@/hooks/usePreferences';
 import { useLayout } from '@/hooks/useLayout';
 import { space } from '@/theme/metrics';
 import type { Place } from '@/types/place';
-import { type Frame, frameAround } from '@/utils/geo/frame';
 
 import { CATEGORY_ICONS } from '../places/icons';
 import { ActionButton } from '../ui/ActionButton';
@@ -19,7 +17,7 @@ interface PinCalloutProps {
   /** Whichever end of the plot leaves the pin in view. */
   isAtTop: boolean;
   onOpen: (place: Place) => void;
-  onZoom: (frame: Frame) => void;
+  onZoom: () => void;
 }
 
 const ROW_HEIGHT = 56;
@@ -29,17 +27,16 @@ export function PinCallout({ places, isAtTop, onOpen, onZoom }: PinCalloutProps)
   const { textScale } = useLayout();
   return (
     <Panel testID="map-callout" style={[styles.callout, isAtTop ? styles.top : styles.bottom]}>
-      <View style={{ height: Math.min(places.length, 2.5) * ROW_HEIGHT * textScale, flexShrink: 1 }}>
-        <FlashList
-          data={places}
-          renderItem={({ item }) => (
-            <LinkRow label={item.name} icon={CATEGORY_ICONS[item.category]} onPress={() => onOpen(item)} />
-          )}
-        />
-      </View>
-      {places.length > 1 && (
-        <ActionButton label={map.zoomIn} icon="search-outline" onPress={() => onZoom(frameAround(places))} />
-      )}
+      {/* Unlike FlashList, it takes the height of its rows, however their names wrap. */}
+      <FlatList
+        data={places}
+        windowSize={5}
+        style={[styles.list, places.length > 2 && { maxHeight: 2.5 * ROW_HEIGHT * textScale }]}
+        renderItem={({ item }) => (
+          <LinkRow label={item.name} icon={CATEGORY_ICONS[item.category]} onPress={() => onOpen(item)} />
+        )}
+      />
+      {places.length > 1 && <ActionButton label={map.zoomIn} icon="search-outline" onPress={onZoom} />}
     </Panel>
   );
 }
@@ -54,6 +51,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     padding: space.sm,
   },
+  list: { flexGrow: 0 },
   top: { top: space.sm },
   bottom: { bottom: space.sm },
 });

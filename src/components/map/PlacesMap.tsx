@@ -1,5 +1,5 @@
 /** The platform's map where it can be shown, and the plain pin plot where it cannot. */
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
 
@@ -9,39 +9,36 @@ import { useAppStore } from '@/stores/app';
 import { usePositionStore } from '@/stores/position';
 import { PALETTES } from '@/theme/palette';
 import { isAllowed } from '@/utils/access';
+import { frameAround } from '@/utils/geo/frame';
 
+import { MapHint } from './MapHint';
 import { PinPlot } from './PinPlot';
 import type { MapProps } from './types';
-import { useStartingFrame } from './useStartingFrame';
+import { useFramedPoints } from './useFramedPoints';
 
 function TileMap({ places, actions }: MapProps): ReactElement {
   const colorMode = useColorMode();
-  const { lat, lon, latSpan, lonSpan } = useStartingFrame(places);
-  // A region must stop at the poles, and on Android one of a full turn has no width.
-  const latitudeDelta = Math.min(latSpan, 2 * (90 - Math.abs(lat)));
-  const longitudeDelta = Math.min(lonSpan, 359);
+  const points = useFramedPoints(places);
+  const region = useMemo(() => {
+    const { lat, lon, latSpan, lonSpan } = frameAround(points);
+    return { latitude: lat, longitude: lon, latitudeDelta: latSpan, longitudeDelta: lonSpan };
+  }, [points]);
   // Before permission, iOS would prompt for it here.
   const hasAccess = usePositionStore(({ access }) => isAllowed(access));
   const isInFront = useAppStore((state) => state.isInFront);
   const isStill = !actions;
 
-  return (
-    <MapView
-      // The region is read only at creation. A map that the user can move keeps its own.
-      key={isStill || places.length === 0 ? `${lat},${lon},${colorMode}` : colorMode}
-      testID="tile-map"
-      style={styles.map}
-      initialRegion={{ latitude: lat, longitude: lon, latitudeDelta, longitudeDelta }}
-      userInterfaceStyle={colorMode}
-      showsUserLocation={hasAccess && isInFront && !isStill}
-      toolbarEnabled={false}
-      liteMode={isStill}
-      pointerEvents={isStill ? 'none' : 'auto'}
-      onLongPress={({ nativeEvent: { coordinate } }) =>
-        actions?.onLongPress({ lat: coordinate.latitude, lon: coordinate.longitude })
-      }
-    >
-      {places.map((place) => (
+  // The region is read only at creation. A still map is made anew, and any other follows until it is touched.
+  const map = useRef<MapView>(null);
+  const isTouched = useRef(false);
+  const follow = useCallback(() => {
+    if (!isStill && !isTouched.current) map.current?.animateToRegion(region);
+  }, [isStill, region]);
+  useEffect(follow, [follow]);
+
+  const markers = useMemo(
+    () =>
+      places.map((place) => (
         <Marker
           key={`${place.id}-${place.isCar}`}
           coordinate={{ latitude: place.lat, longitude: place.lon }}
@@ -51,8 +48,35 @@ function TileMap({ places, actions }: MapProps): ReactElement {
           tracksViewChanges={false}
           onCalloutPress={() => actions?.onOpen(place)}
         />
-      ))}
-    </MapView>
+      )),
+    [places, actions],
+  );
+
+  return (
+    <>
+      <MapView
+        key={isStill ? `${region.latitude},${region.longitude},${colorMode}` : colorMode}
+        ref={map}
+        testID="tile-map"
+        style={styles.map}
+        initialRegion={region}
+        userInterfaceStyle={colorMode}
+        showsUserLocation={hasAccess && isInFront}
+        toolbarEnabled={false}
+        // Android ignores the dark style whenever this prop is present, even as false.
+        {...(isStill && { liteMode: true })}
+        pointerEvents={isStill ? 'none' : 'auto'}
+        onMapReady={follow}
+        onTouchStart={() => (isTouched.current = true)}
+        onPanDrag={() => (isTouched.current = true)}
+        onLongPress={({ nativeEvent: { coordinate } }) =>
+          actions?.onLongPress({ lat: coordinate.latitude, lon: coordinate.longitude })
+        }
+      >
+        {markers}
+      </MapView>
+      {actions && <MapHint />}
+    </>
   );
 }
 

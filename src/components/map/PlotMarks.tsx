@@ -1,29 +1,36 @@
 /** The marks on the pin plot. */
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { usePalette, useStrings } from '@/hooks/usePreferences';
 import { usePositionStore } from '@/stores/position';
 import { corner, space, TOUCH } from '@/theme/metrics';
-import type { Pixel, Projection } from '@/utils/geo/frame';
-import type { Pin } from '@/utils/geo/pins';
+import type { Place } from '@/types/place';
+import type { NameBox, Pin } from '@/utils/geo/pins';
+import { type Pixel, type PlotView, toPixel } from '@/utils/geo/plotView';
 
 import { CATEGORY_ICONS } from '../places/icons';
 import { Icon } from '../ui/Icon';
 import { Label } from '../ui/Label';
 import { Touchable } from '../ui/Touchable';
 
+export const PIN_SIZE = 34;
+
 function centredOn({ x, y }: Pixel): StyleProp<ViewStyle> {
-  return [styles.target, { left: x - TOUCH / 2, top: y - TOUCH / 2 }];
+  return [styles.target, styles.placed, { left: x - TOUCH / 2, top: y - TOUCH / 2 }];
 }
 
-export function PlotPin({ pin, onPress }: { pin: Pin; onPress?: () => void }): ReactElement {
+interface PinHeadProps {
+  places: Place[];
+  onPress?: (id: string) => void;
+}
+
+/** Memoized, so that a drag only moves it. */
+const PinHead = memo(function PinHead({ places, onPress }: PinHeadProps): ReactElement {
   const palette = usePalette();
   const { map } = useStrings();
-  const { places } = pin;
-  const [{ name, isCar, category }] = places;
-  const position = centredOn(pin);
+  const [{ id, name, isCar, category }] = places;
   const head = (
     <View
       style={[
@@ -42,28 +49,53 @@ export function PlotPin({ pin, onPress }: { pin: Pin; onPress?: () => void }): R
       )}
     </View>
   );
-  if (!onPress) return <View style={position}>{head}</View>;
+  if (!onPress) return head;
   return (
     <Touchable
       testID={isCar ? 'car-pin' : 'map-pin'}
       aria-label={places.length > 1 ? map.cluster(name, places.length - 1) : name}
-      onPress={onPress}
-      style={position}
+      onPress={() => onPress(id)}
+      style={styles.target}
     >
       {head}
     </Touchable>
   );
+});
+
+export function PlotPin({ pin, onPress }: { pin: Pin } & Pick<PinHeadProps, 'onPress'>): ReactElement {
+  return (
+    <View style={centredOn(pin)}>
+      <PinHead places={pin.places} onPress={onPress} />
+    </View>
+  );
+}
+
+export function PinName({ box: { name, left, top, width } }: { box: NameBox }): ReactElement {
+  return (
+    <Label
+      testID="map-name"
+      aria-hidden
+      size="xs"
+      weight="600"
+      isCentred
+      numberOfLines={1}
+      style={[styles.name, { left, top, width }]}
+    >
+      {name}
+    </Label>
+  );
 }
 
 /** The only part of the plot that a fix redraws. Its ring still shows around a pin that covers the dot. */
-export function UserDot({ projection }: { projection: Projection }): ReactElement | null {
+export function UserDot({ view }: { view: PlotView }): ReactElement | null {
   const { good, faint } = usePalette();
   const { map } = useStrings();
   const color = usePositionStore((state) => (state.signal === 'old' ? faint : good));
-  const pixel = usePositionStore(useShallow(({ origin }) => origin && projection.toPixel(origin)));
+  const pixel = usePositionStore(useShallow(({ origin }) => origin && toPixel(view, origin)));
   return (
     pixel && (
       <View
+        testID="map-user"
         accessible
         role="img"
         aria-label={map.you}
@@ -77,13 +109,20 @@ export function UserDot({ projection }: { projection: Projection }): ReactElemen
 
 const styles = StyleSheet.create({
   target: {
-    position: 'absolute',
     width: TOUCH,
     height: TOUCH,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  head: { width: 34, height: 34, alignItems: 'center', justifyContent: 'center', borderRadius: corner.pill },
+  placed: { position: 'absolute' },
+  name: { position: 'absolute', pointerEvents: 'none' },
+  head: {
+    width: PIN_SIZE,
+    height: PIN_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corner.pill,
+  },
   car: { borderRadius: corner.md },
   more: { position: 'absolute', top: -8, right: -8, paddingHorizontal: space.xs, borderRadius: corner.pill },
   ring: { borderWidth: 2, borderRadius: corner.pill, pointerEvents: 'none' },

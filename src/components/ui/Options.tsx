@@ -23,13 +23,16 @@ interface OptionsProps<Value extends string> {
   isTabs?: boolean;
 }
 
+/** What an icon beside the name adds to an option's width. */
+const ICON_ROOM = 28;
+
 export function Options<Value extends string>(props: OptionsProps<Value>): ReactElement {
   const { label, values, names, chosen, onChoose, icons, testIDs, minWidth = 60, isTabs } = props;
   const palette = usePalette();
   const width = useLayout().column - 2 * space.md;
   // Only counts that fill each line, so that the widths stay equal.
   const columns = [4, 3, 2].find((count) => values.length % count === 0 && count * minWidth <= width) ?? 1;
-  const isStacked = width / columns < 88;
+  const isStacked = width / columns < minWidth + ICON_ROOM;
 
   return (
     <View role={isTabs ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.group}>

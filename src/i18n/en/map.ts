@@ -7,6 +7,11 @@ export const mapStrings = {
     plain: 'Pins only, north up',
     cluster: (name: string, more: number): string => `${name} and ${more} more`,
     zoomIn: 'Zoom in',
-    zoomOut: 'Show all',
+    zoomOut: 'Zoom out',
+    showAll: 'Show all',
+    showMe: 'Show my position',
+    scale: (length: string): string => `Scale: ${length}`,
+    emptyTitle: 'Nothing to show yet',
+    emptyHint: 'Your places and your position appear here.',
   },
 };

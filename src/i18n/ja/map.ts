@@ -9,6 +9,11 @@ export const mapStrings: typeof english = {
     plain: 'ピンのみ・北が上',
     cluster: (name, more) => `${name}ほか${more}件`,
     zoomIn: '拡大',
-    zoomOut: '全体を表示',
+    zoomOut: '縮小',
+    showAll: '全体を表示',
+    showMe: '現在地を表示',
+    scale: (length) => `縮尺: ${length}`,
+    emptyTitle: '表示するものがありません',
+    emptyHint: '保存した場所と現在地がここに表示されます。',
   },
 };

@@ -2,30 +2,19 @@
 import type { Point } from '@/types/position';
 
 import { shortestTurn, wrapDegrees } from './angles';
-import { RADIANS } from './sphere';
 
 export interface Frame extends Point {
   latSpan: number;
   lonSpan: number;
 }
 
-export interface Size {
-  width: number;
-  height: number;
-}
-
-export interface Pixel {
-  x: number;
-  y: number;
-}
-
-const WORLD: Frame = { lat: 0, lon: 0, latSpan: 160, lonSpan: 360 };
+const WORLD: Frame = { lat: 0, lon: 0, latSpan: 115, lonSpan: 360 };
 /** About 550 m: enough streets around a single pin. */
 const MIN_SPAN = 0.005;
 const MARGIN = 1.4;
 
-export function frameAround(points: readonly Point[]): Frame {
-  if (points.length === 0) return WORLD;
+/** The least frame that holds one or more points. */
+export function boundsOf(points: readonly Point[]): Frame {
   const lats = points.map((point) => point.lat);
   const [south, north] = [Math.min(...lats), Math.max(...lats)];
 
@@ -41,30 +30,19 @@ export function frameAround(points: readonly Point[]): Frame {
   return {
     lat: (south + north) / 2,
     lon: shortestTurn(0, west + width / 2),
-    latSpan: Math.min(180, Math.max(MIN_SPAN, (north - south) * MARGIN)),
-    lonSpan: Math.min(360, Math.max(MIN_SPAN, width * MARGIN)),
+    latSpan: north - south,
+    lonSpan: width,
   };
 }
 
-export interface Projection {
-  toPixel: (point: Point) => Pixel;
-  /** Null off the edge of the world. */
-  toPoint: (pixel: Pixel) => Point | null;
-}
-
-/** An equirectangular view of a frame, true to shape at its centre. */
-export function projectFrame(frame: Frame, { width, height }: Size): Projection {
-  const squeeze = Math.max(0.05, Math.cos(frame.lat * RADIANS));
-  const perLat = Math.min(height / frame.latSpan, width / (frame.lonSpan * squeeze));
-  const perLon = perLat * squeeze;
+/** With a margin, as a region that both platforms' maps accept. */
+export function frameAround(points: readonly Point[]): Frame {
+  const { lat, lon, latSpan, lonSpan } = points.length > 0 ? boundsOf(points) : WORLD;
   return {
-    toPixel: ({ lat, lon }) => ({
-      x: width / 2 + shortestTurn(frame.lon, lon) * perLon,
-      y: height / 2 - (lat - frame.lat) * perLat,
-    }),
-    toPoint: ({ x, y }) => {
-      const lat = frame.lat - (y - height / 2) / perLat;
-      return Math.abs(lat) > 90 ? null : { lat, lon: shortestTurn(0, frame.lon + (x - width / 2) / perLon) };
-    },
+    lat,
+    lon,
+    // A region must stop at the poles, and on Android one of a full turn has no width.
+    latSpan: Math.min(2 * (90 - Math.abs(lat)), Math.max(MIN_SPAN, latSpan * MARGIN)),
+    lonSpan: Math.min(359, Math.max(MIN_SPAN, lonSpan * MARGIN)),
   };
 }
