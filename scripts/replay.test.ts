@@ -25,7 +25,7 @@ test.each([
   ['under a title', `Drive home\n\n${clean}`],
   ['with semicolons and decimal commas', clean.replaceAll(',', ';').replaceAll('.', ',')],
 ])('a trace %s gives the reading of each second', (_, text) => {
-  expect(replay(text)).toBe('t_s,speed_ms,max_ms,distance_m\n0,10.5,10.5,0\n1,11.5,11.5,11');
+  expect(replay(text)).toBe('t_s,speed_ms,max_ms,distance_m,moving_s\n0,10.5,10.5,0,0\n1,11.5,11.5,11,1');
 });
 
 test('a comma that may mark thousands is refused by row and value', () => {

@@ -1,43 +1,41 @@
 /** Parking: one touch when all is well, otherwise one dialog that covers every doubt. */
-import { useRef } from 'react';
-
 import { findCar, parkCar, usePlacesStore } from '@/stores/places';
+import { createCaptureStore } from '@/stores/positionCapture';
 import { ask } from '@/stores/question';
 
-import { usePositionCapture } from './usePositionCapture';
+import { type CapturedFix, type PositionCapture, usePositionCapture } from './usePositionCapture';
 import { useStrings } from './usePreferences';
 
-/** The button becomes Find car at once, so the second half of a double tap must land on nothing. */
-const DOUBLE_TAP_MS = 500;
+/** The wait goes on when the phone is turned or another screen is opened. */
+const parkingCapture = createCaptureStore();
 
-interface Parking {
-  isWaiting: boolean;
-  park: () => Promise<void>;
-  cancel: () => void;
-  hasJustParked: () => boolean;
-}
-
-export function useParking(): Parking {
+export function useParking(): Omit<PositionCapture, 'take'> & { park: () => Promise<void> } {
   const { car, common } = useStrings();
-  const { isWaiting, take, cancel } = usePositionCapture();
-  const parkedAt = useRef(0);
-  const hasJustParked = (): boolean => Math.abs(Date.now() - parkedAt.current) < DOUBLE_TAP_MS;
+  const { take, ...waiting } = usePositionCapture(parkingCapture);
 
-  async function park(): Promise<void> {
-    const taken = await take();
-    if (!taken || hasJustParked()) return;
-    const doubts = [taken.ageWarning, taken.accuracyWarning].filter(Boolean).join('\n');
-    const isReplacing = findCar(usePlacesStore.getState().value) !== undefined;
-    const question = {
+  function confirm({ ageWarning, accuracyWarning }: CapturedFix, isReplacing: boolean): Promise<boolean> {
+    return ask({
       title: isReplacing ? car.replaceTitle : car.doubtTitle,
-      body: doubts,
+      body: [ageWarning, accuracyWarning].filter(Boolean).join('\n'),
       confirm: isReplacing ? car.replace : common.save,
       cancel: common.cancel,
-    };
-    if ((isReplacing || doubts) && !(await ask(question))) return;
-    parkCar(taken.fix, car);
-    if (!isReplacing) parkedAt.current = Date.now();
+    });
   }
 
-  return { isWaiting, park, cancel, hasJustParked };
+  async function park(): Promise<void> {
+    const first = await take();
+    if (!first) return;
+    const isReplacing = findCar(usePlacesStore.getState().value) !== undefined;
+    if (!isReplacing && !first.accuracyWarning && (first.wasChosen || !first.ageWarning))
+      return parkCar(first.fix, car);
+    if (!(await confirm(first, isReplacing))) return;
+    if (first.ageWarning) return parkCar(first.fix, car);
+
+    // The car may have moved on while the question stood open.
+    const latest = await take();
+    const hasNewDoubt = latest && (latest.ageWarning || (latest.accuracyWarning && !first.accuracyWarning));
+    if (latest && (!hasNewDoubt || (await confirm(latest, false)))) parkCar(latest.fix, car);
+  }
+
+  return { ...waiting, park };
 }

@@ -1,6 +1,7 @@
 /** One of the trip's speeds, as the digits to show. */
 import { usePositionStore } from '@/stores/position';
 import { formatSpeed } from '@/utils/format/speed';
+import { useWarningStore } from '@/stores/speedWarning';
 
 import { useSetting } from './usePreferences';
 
@@ -11,5 +12,5 @@ export function useSpeedText(which: 'speedMps' | 'maxMps' | 'averageMps'): strin
 }
 
 export function useIsOverLimit(): boolean {
-  return usePositionStore((state) => state.warning.isOver);
+  return useWarningStore((warning) => warning.isOver);
 }

@@ -17,7 +17,28 @@ const JUMP_M = 1000;
 /** A tap is delivered after the finger lifts, and must find the same place in its row. */
 const LINGER_MS = 300;
 
-export const useListOrderStore = create<{ places: readonly Place[] }>(() => ({ places: [] }));
+interface ListOrderState {
+  /** Every place that the list shows when nothing is searched for. */
+  ordered: readonly Place[];
+  /** The matches of a search. */
+  filter: ReadonlySet<Place> | null;
+  places: readonly Place[];
+}
+
+export const useListOrderStore = create<ListOrderState>(() => ({ ordered: [], filter: null, places: [] }));
+
+function publish(ordered: readonly Place[], filter: ListOrderState['filter']): void {
+  useListOrderStore.setState({
+    ordered,
+    filter,
+    places: filter ? ordered.filter((place) => filter.has(place)) : ordered,
+  });
+}
+
+/** Null shows all. */
+export function filterList(matches: readonly Place[] | null): void {
+  publish(useListOrderStore.getState().ordered, matches && new Set(matches));
+}
 
 type HoldReason = 'touch' | 'press' | 'drag';
 
@@ -32,13 +53,13 @@ export function updateListOrder(): void {
   const isSameList = lastInputs?.saved === saved && lastInputs.order === order;
   if (isSameList && (lastInputs?.from === from || holds.size > 0)) return;
 
-  const current = useListOrderStore.getState().places;
+  const { ordered: current, filter } = useListOrderStore.getState();
   const isShortMove = isSameList && from && lastInputs?.from && distanceM(lastInputs.from, from) < JUMP_M;
   const places = isShortMove
     ? keepNearestFirst(current, from)
     : sortPlaces(shownOn('main', saved), order, SURFACES.main.rank, from);
   lastInputs = { saved, order, from };
-  if (places !== current) useListOrderStore.setState({ places });
+  if (places !== current) publish(places, filter);
 }
 
 /** Nothing moves under a finger. */

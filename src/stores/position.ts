@@ -1,13 +1,10 @@
 /** The live position and speed. Each fix, and each second without one, is a single update. */
 import { create } from 'zustand';
 
-import { vibrateOnce } from '@/services/vibration';
 import type { Access, Fix } from '@/types/position';
-import { type Signal, signalOf } from '@/utils/speed/signal';
-import { clearStats, NEW_TRIP, type Reading, readTrip, restoreStats, type Trip } from '@/utils/speed/trip';
-import { advanceWarning, NO_WARNING, type Warning } from '@/utils/speed/warning';
-
-import { useSettingsStore } from './settings';
+import { isLive, type Signal, signalOf } from '@/utils/speed/signal';
+import { NEW_TRIP, type Trip } from '@/utils/speed/trip';
+import { clearStats, type Reading, readTrip } from '@/utils/speed/tripStats';
 
 export interface PositionState {
   /** Null until the device has said. */
@@ -18,29 +15,32 @@ export interface PositionState {
   origin: Fix | null;
   reading: Reading;
   signal: Signal;
-  warning: Warning;
+  /** Since when the app has been in front with no live position. Null while it has one. */
+  silentSinceMs: number | null;
   /** When the speed was last above zero. */
-  movedAt: number;
+  movedAtMs: number;
 }
 
-type Memory = Pick<PositionState, 'warning' | 'movedAt'>;
+type Memory = Pick<PositionState, 'silentSinceMs' | 'movedAtMs'>;
 
-function derive(access: Access | null, trip: Trip, { warning, movedAt }: Memory, now: number): PositionState {
+function derive(access: Access | null, trip: Trip, memory: Memory, now: number): PositionState {
   const reading = readTrip(trip, now);
+  const signal = signalOf(trip, now);
   return {
     access,
     trip,
     now,
     origin: access === null || access === 'denied' ? null : trip.position,
     reading,
-    signal: signalOf(trip, now),
-    warning: advanceWarning(warning, reading.speedMps, useSettingsStore.getState().value),
-    movedAt: reading.speedMps ? now : movedAt,
+    signal,
+    silentSinceMs:
+      isLive(signal) || trip.leftAtMs !== null ? null : Math.min(memory.silentSinceMs ?? now, now),
+    movedAtMs: reading.speedMps ? now : memory.movedAtMs,
   };
 }
 
 export const usePositionStore = create<PositionState>(() =>
-  derive(null, NEW_TRIP, { warning: NO_WARNING, movedAt: -Infinity }, Date.now()),
+  derive(null, NEW_TRIP, { silentSinceMs: null, movedAtMs: -Infinity }, Date.now()),
 );
 
 export function updateTrip(
@@ -49,9 +49,7 @@ export function updateTrip(
 ): void {
   const now = Date.now();
   const previous = usePositionStore.getState();
-  const next = derive(access, step(previous.trip, now), previous, now);
-  usePositionStore.setState(next);
-  if (next.warning.hasFired && !previous.warning.hasFired) vibrateOnce();
+  usePositionStore.setState(derive(access, step(previous.trip, now), previous, now));
 }
 
 /** Reads the trip again at the present time: the speed may have lapsed, and the position has aged. */
@@ -59,17 +57,9 @@ export function advanceClock(): void {
   updateTrip((trip) => trip);
 }
 
-/** Judges the speed on screen against the warning's limit, which may have changed. */
-export function updateWarning(): void {
-  const { warning, reading } = usePositionStore.getState();
-  const next = advanceWarning(warning, reading.speedMps, useSettingsStore.getState().value);
-  usePositionStore.setState({ warning: next });
-  if (next.hasFired && !warning.hasFired) vibrateOnce();
-}
-
-/** Clears the session's figures and returns the way to undo that. */
+/** Clears the session's statistics and returns the way to undo that. */
 export function resetStats(): () => void {
-  const { trip, cleared } = clearStats(usePositionStore.getState().trip, Date.now());
+  const { trip, undo } = clearStats(usePositionStore.getState().trip, Date.now());
   updateTrip(() => trip);
-  return () => updateTrip((current) => restoreStats(current, cleared));
+  return () => updateTrip(undo);
 }

@@ -1,15 +1,19 @@
 /** Connects the stores to the device and to each other. */
 import { watchForeground } from '@/services/foreground';
 import type { Unsubscribe } from '@/types/position';
+import { enterBackground, enterForeground } from '@/utils/speed/trip';
 
+import { startDestination } from './destination';
 import { updateFacing } from './facing';
 import { updateListOrder } from './listOrder';
 import { refreshLocale } from './locale';
 import { usePlacesStore } from './places';
-import { updateWarning, usePositionStore } from './position';
+import { updateTrip, usePositionStore } from './position';
+import { startRange } from './range';
 import { pruneRoads } from './roads';
 import { useSettingsStore } from './settings';
 import { saveSnapshot, startSnapshots } from './snapshot';
+import { updateWarning } from './speedWarning';
 import { startStorage } from './storageHealth';
 import { setTracking } from './tracker';
 import { startWidgetFeed } from './widgetFeed';
@@ -29,13 +33,17 @@ export function startUp(): Unsubscribe {
     usePositionStore.subscribe(() => {
       updateListOrder();
       updateFacing();
+      updateWarning();
     }),
+    startDestination(),
+    startRange(),
     startWidgetFeed(),
     startStorage(),
     startSnapshots(),
     watchForeground((isInFront) => {
       if (isInFront) refreshLocale();
       else saveSnapshot();
+      updateTrip(isInFront ? enterForeground : enterBackground);
       setTracking(isInFront);
     }),
     () => setTracking(false),

@@ -4,12 +4,13 @@ import { create } from 'zustand';
 import type { Unsubscribe } from '@/types/position';
 import type { StorageFault } from '@/types/storage';
 
+import { arrivalsJournal, journeyJournal, useArrivalsStore, useJourneyStore } from './journey';
 import { placesJournal, usePlacesStore } from './places';
 import { settingsJournal, useSettingsStore } from './settings';
 import { saveSnapshot, useSnapshotStore } from './snapshot';
 
-const STORES = [usePlacesStore, useSettingsStore];
-const JOURNALS = [settingsJournal, placesJournal];
+const STORES = [usePlacesStore, useSettingsStore, useJourneyStore, useArrivalsStore];
+const JOURNALS = [settingsJournal, placesJournal, journeyJournal, arrivalsJournal];
 
 interface StorageHealth {
   problem: StorageFault | 'damaged' | null;

@@ -6,19 +6,17 @@ test('one touch parks, and Find car shows the time since and the time on foot', 
   await app.fix(LOUVRE);
   await app.tap('park-here');
   expect(storedPlaces()).toMatchObject([{ ...LOUVRE, isCar: true }]);
-  await app.wait(20 * 60_000);
+  await app.wait(112 * 60_000);
   await app.fix(offset(LOUVRE, 2500));
   await app.tap('find-car');
-  expect([app.has('Parked 20 min ago'), app.has('on foot')]).toEqual([true, true]);
+  expect([app.has('Parked 1 h 52 min ago · 14:05'), app.has('on foot')]).toEqual([true, true]);
   expect([app.text('detail-eta'), app.text('detail-bearing')]).toEqual(['33 min', '180° S']);
 });
 
 test('a double tap parks once, asks nothing and opens nothing', async () => {
   const app = await open();
   await app.fix(LOUVRE);
-  const park = app.getByTestId('park-here');
-  await app.perform(() => [park, park].forEach((button) => app.fireEvent.press(button)));
-  await app.tap('find-car');
+  await app.doubleTap(...['park-here', 'find-car'].map((id) => () => app.getByTestId(id)));
   expect([storedPlaces().length, app.has(/Replace saved/), app.getPathname()]).toEqual([1, false, '/']);
 });
 
@@ -65,4 +63,75 @@ test('the car icon alone does not make a car spot', async () => {
   await app.fix(LOUVRE);
   await app.tap('park-here');
   expect(storedPlaces().map(({ isCar }) => isCar)).toEqual([false, true]);
+});
+
+test('parking again keeps the name, ranks and destination, and drops the note', async () => {
+  const car = place('Blue van', EIFFEL, { isCar: true, note: 'Level 4', showOnWidget: false });
+  const places = [car, place('Shop', EIFFEL, { manualOrder: 1, widgetManualOrder: 1 })];
+  const app = await open('/compass', { places, settings: { mainSort: 'manual', destinationId: car.id } });
+  expect(app.text('place-note')).toBe('Level 4');
+  await app.press('Back');
+  expect(app.text('place-note')).toBe('Level 4');
+  await app.fix(LOUVRE);
+  await app.tap('park-here');
+  await app.tap('dialog-confirm');
+  expect([app.texts('place-name'), app.text('destination-name'), app.has('Level 4')]).toEqual([
+    ['Blue van', 'Shop'],
+    'Blue van',
+    false,
+  ]);
+  expect(storedPlaces().find(({ isCar }) => isCar)).toMatchObject({
+    ...LOUVRE,
+    showOnWidget: false,
+    manualOrder: 0,
+  });
+});
+
+test('the wait outlasts a turn of the phone and another screen', async () => {
+  const app = await open('/', { places: [place('Tower')] });
+  await app.tap('park-here');
+  await app.resize(844, 390);
+  expect(app.has('Waiting for GPS…')).toBe(true);
+  await app.tap('place-row');
+  await app.fix(LOUVRE);
+  expect(storedPlaces()[1]).toMatchObject({ ...LOUVRE, isCar: true });
+});
+
+test('a wait that is left for another app does not park where the user comes back', async () => {
+  const app = await open('/', { position: snapshotAt(EIFFEL, NOW - 120_000) });
+  await app.tap('park-here');
+  await app.setAppState('background');
+  await app.setAppState('active');
+  await app.fix(LOUVRE);
+  expect([app.has(/last position is 2 min old/), storedPlaces()]).toEqual([true, []]);
+});
+
+test('while it waits, the last position is offered at once with its age', async () => {
+  const app = await open('/', { position: snapshotAt(EIFFEL, NOW - 120_000) });
+  await app.tap('park-here');
+  await app.press('Use the last position, 2 min old');
+  expect(storedPlaces()).toMatchObject([EIFFEL]);
+});
+
+test('the spot is where the question is confirmed, not where it was asked', async () => {
+  const app = await open('/', { places: [place('Parked car', EIFFEL, { isCar: true })] });
+  await app.fix(LOUVRE);
+  await app.tap('park-here');
+  await app.drive(Array(30).fill(20));
+  await app.tap('dialog-confirm');
+  expect(storedPlaces()[0].lat).toBeCloseTo(offset(LOUVRE, 600).lat, 6);
+});
+
+test('moving the car by editing it starts its time again; renaming it does not', async () => {
+  const createdAt = new Date(NOW - 3 * 3_600_000).toISOString();
+  const app = await open('/', { places: [place('Car', EIFFEL, { isCar: true, createdAt })] });
+  for (const [id, text, parked] of [
+    ['input-name', 'Van', 'Parked 3 h 0 min ago'],
+    ['input-lon', '2.3', 'Just parked'],
+  ]) {
+    await app.visit('/place/car/edit');
+    await app.type(id, text);
+    await app.tap('save-place');
+    expect(app.has(parked)).toBe(true);
+  }
 });

@@ -69,7 +69,8 @@ test('1,000 places mount no more rows than 20 do', async () => {
     await app.drive([25, 25]);
     return app.texts('place-name').length;
   };
-  expect(await rows(1000)).toBe(await rows(20));
+  const few = await rows(20);
+  expect([few > 5, await rows(1000)]).toEqual([true, few]);
 });
 
 test('a failed read is shown, and Retry brings the places back', async () => {
@@ -80,4 +81,102 @@ test('a failed read is shown, and Retry brings the places back', async () => {
   device.storage.before = () => {};
   await app.press('Retry');
   expect([app.has(/could not be read/), app.texts('place-name')]).toEqual([false, ['East', 'West']]);
+});
+
+test('travel time and arrival agree to the minute', async () => {
+  const app = await open('/', {
+    places: [place('North', offset(LOUVRE, 2470))],
+    settings: { travelMode: 'walk' },
+  });
+  await app.fix(LOUVRE);
+  expect(['place-eta', 'place-arrival'].map(app.text)).toEqual(['33 min', '· 14:38']);
+});
+
+test('an old position dims every figure, gives no arrival, and in time says what to do', async () => {
+  const app = await open('/', { places: [place('Tower')], position: snapshotAt(LOUVRE, NOW - 600_000) });
+  const colours = () =>
+    ['place-distance', 'place-eta', 'place-direction'].map(
+      (id) => require('react-native').StyleSheet.flatten(app.getByTestId(id).props.style).color,
+    );
+  expect([new Set(colours()).size, app.texts('place-arrival'), app.texts('signal-hint')]).toEqual([
+    1,
+    [],
+    [],
+  ]);
+  await app.wait(10_000);
+  expect(app.text('signal-hint')).toMatch(/old position.*sky/);
+  await app.fix(LOUVRE);
+  expect([new Set(colours()).size, app.texts('place-arrival'), app.texts('signal-hint')]).toEqual([
+    2,
+    ['· 14:08'],
+    [],
+  ]);
+});
+
+test('one coarse fix between good ones changes nothing; coarse fixes alone are called approximate', async () => {
+  const app = await open('/', pair);
+  await app.fix(offset(LOUVRE, 0, -100));
+  await app.fix(offset(LOUVRE, 0, 1900), { accuracy: 2000 });
+  expect([app.texts('place-distance'), app.has('approximate')]).toEqual([['0.4 km', '0.6 km'], false]);
+  await app.wait(31_000);
+  await app.fix(offset(LOUVRE, 0, 1900), { accuracy: 2000 });
+  expect([app.texts('place-direction'), app.getAllByText('approximate').length]).toEqual([['--', 'W'], 2]);
+});
+
+test('a golf place leads with yards or metres when near, on its row, card, page and compass', async () => {
+  const places = [
+    [72, 'Green 1'],
+    [177.4, 'Green 2'],
+    [1700, 'Green 3'],
+  ].map(([metres, name]) => place(name, offset(LOUVRE, metres), { category: 'golf' }));
+  const app = await open('/', { places, settings: { unit: 'mi', destinationId: 'green-2' } });
+  await app.fix(LOUVRE);
+  expect([app.texts('place-exact'), app.texts('place-distance')]).toEqual([
+    ['79 yd', '194 yd'],
+    ['236 ft', '0.1 mi', '1.1 mi'],
+  ]);
+  expect(app.text('destination-distance')).toBe('194 yd');
+  for (const path of ['/place/green-2', '/compass']) {
+    await app.visit(path);
+    expect(['big-distance', 'exact-distance'].map(app.text)).toEqual(['194 yd', '0.1 mi']);
+  }
+});
+
+test('the speed opens the speedometer, and the order label steps to the next order', async () => {
+  const app = await open('/', pair);
+  await app.fix(offset(LOUVRE, 0, -100));
+  await app.tap('list-order');
+  expect([app.has('Alphabetical'), app.texts('place-name')]).toEqual([true, ['East', 'West']]);
+  await app.tap('header-speed');
+  expect(app.getPathname()).toBe('/speedometer');
+});
+
+test('with more than a dozen places the list has a search, whose matches stay in order', async () => {
+  const few = await open('/', { places: scatter(12) });
+  expect(few.queryByTestId('list-search')).toBeNull();
+  const app = await open('/', {
+    places: [
+      ...scatter(12),
+      place('Étang est', offset(LOUVRE, 0, 500)),
+      place('Etang ouest', offset(LOUVRE, 0, -500)),
+    ],
+  });
+  await app.type('list-search', 'etang');
+  await app.fix(offset(LOUVRE, 0, -100));
+  expect(app.texts('place-name')).toEqual(['Etang ouest', 'Étang est']);
+  await app.type('list-search', 'nothing');
+  expect([app.texts('place-name'), app.has('All places are hidden')]).toEqual([[], false]);
+});
+
+test('damaged data is told until it is kept, and can then be erased in Settings', async () => {
+  let app = await open('/', { places: [{ name: 'Bad' }, place('Tower')] });
+  await app.press('Keep it');
+  app = await launch('/settings');
+  expect(app.has(/was damaged/)).toBe(false);
+  await app.press('Erase damaged data');
+  await app.tap('dialog-confirm');
+  expect([app.has('Erase damaged data'), [...device.storage.items.values()].join().includes('Bad')]).toEqual([
+    false,
+    false,
+  ]);
 });

@@ -21,10 +21,14 @@ export function place(name: string, at: Point = EIFFEL, fields: Partial<Place> =
   return createPlace({ id, name, ...at, createdAt: '2027-01-01T10:00:00.000Z', ...fields });
 }
 
+export function seededRandom(seed: number): () => number {
+  let state = seed;
+  return () => (state = (state * 48_271 + 11) % 2_147_483_647) / 2_147_483_647;
+}
+
 /** Places scattered within `radiusM` of the Louvre. The same seed gives the same places. */
 export function scatter(count: number, seed = 1, radiusM = 50_000): Place[] {
-  let state = seed;
-  const random = () => (state = (state * 48_271 + 11) % 2_147_483_647) / 2_147_483_647;
+  const random = seededRandom(seed);
   return Array.from({ length: count }, (_, index) => {
     const at = offset(LOUVRE, (2 * random() - 1) * radiusM, (2 * random() - 1) * radiusM);
     const name = `${['Lake', 'Hole', 'Café', 'Stand', 'Cache'][Math.floor(random() * 5)]} ${Math.floor(random() * 1e5)}`;

@@ -9,26 +9,34 @@ import type { Place } from '@/types/place';
 import { formatDistance } from '@/utils/format/distance';
 import { UNKNOWN } from '@/utils/format/speed';
 import { wholeDegrees } from '@/utils/geo/angles';
+import { useLocaleStore } from '@/stores/locale';
+import { usePositionStore } from '@/stores/position';
+import { formatClock } from '@/utils/format/time';
 
 import { BigDistance } from '../places/BigDistance';
 import { GpsBadge } from '../position/GpsBadge';
 import { NorthUpNote } from '../position/NorthUpNote';
+import { SignalHint } from '../position/SignalHint';
 import { Arrow } from '../position/RotatingView';
 import { StatTile } from '../ui/StatTile';
 import { Label } from '../ui/Label';
 import { WrapRow } from '../ui/Panel';
 
 export function DetailMetrics({ place }: { place: Place }): ReactElement {
-  const { detail, list, modes } = useStrings();
+  const { detail, list, modes, time } = useStrings();
   const unit = useSetting('unit');
-  const metrics = usePlaceMetrics(place, ({ metres, bearing, journey, ...text }) => ({
+  const metrics = usePlaceMetrics(place, ({ metres, bearing, travel, ...text }) => ({
     ...text,
     bearing: bearing === null ? text.direction : `${wholeDegrees(bearing)}° ${text.direction}`,
-    way: journey ? (text.way ?? modes[journey.mode]) : undefined,
+    way: travel ? (text.way ?? modes[travel.mode]) : undefined,
     arrival: text.arrival ?? UNKNOWN,
-    travel: journey ? formatDistance(journey.metres, unit) : UNKNOWN,
-    basis: journey ? (journey.isRoad ? list.road : detail.estimated) : undefined,
+    travelDistance: travel ? formatDistance(travel.metres, unit) : UNKNOWN,
+    basis: travel ? (travel.isRoad ? list.road : detail.estimated) : undefined,
   }));
+  const is24Hour = useLocaleStore((locale) => locale.is24Hour);
+  const parkedAt = usePositionStore(
+    ({ now }) => place.isCar && formatClock(Date.parse(place.createdAt), now, is24Hour, time),
+  );
   const isDimmed = metrics.isOld;
 
   return (
@@ -41,7 +49,8 @@ export function DetailMetrics({ place }: { place: Place }): ReactElement {
         <BigDistance place={place} />
         {metrics.hasArrow && <Arrow target={place} size={64} isDimmed={isDimmed} />}
       </View>
-      {metrics.parked && <Label tone="second">{metrics.parked}</Label>}
+      <SignalHint />
+      {metrics.parked && <Label tone="second">{`${metrics.parked} · ${parkedAt}`}</Label>}
       <WrapRow>
         <StatTile
           testID="detail-eta"
@@ -61,7 +70,7 @@ export function DetailMetrics({ place }: { place: Place }): ReactElement {
           testID="detail-travel"
           title={detail.travel}
           unit={metrics.basis}
-          value={metrics.travel}
+          value={metrics.travelDistance}
           isDimmed={isDimmed}
         />
       </WrapRow>

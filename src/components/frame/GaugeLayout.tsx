@@ -1,4 +1,4 @@
-/** The layout of the speedometer and the compass: a round face, with figures below or beside it. */
+/** The layout of the speedometer and the compass: a round face, with metrics below or beside it. */
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import { COLUMN, space } from '@/theme/metrics';
 import { AccessNotice } from '../position/AccessNotice';
 import { GpsBadge } from '../position/GpsBadge';
 import { NorthUpNote } from '../position/NorthUpNote';
+import { SignalHint } from '../position/SignalHint';
 import { CENTRED } from '../ui/ScrollColumn';
 import { Screen } from './Screen';
 
@@ -19,54 +20,58 @@ interface GaugeLayoutProps {
   /** The face's height as a share of its width. */
   aspect: number;
   hasArrow: boolean;
+  /** In portrait, the height that the header, the children and the controls need. */
+  othersHeight?: number;
   controls?: ReactNode;
   children: ReactNode;
 }
 
-/** In portrait, the header, badge, figures and controls take about this much height. */
-const OTHERS_HEIGHT = 400;
-const SMALLEST_FACE = 240;
+const SMALLEST_FACE = 220;
 
-export function GaugeLayout({
-  title,
-  face,
-  aspect,
-  hasArrow,
-  controls,
-  children,
-}: GaugeLayoutProps): ReactElement {
-  const { isWide, textScale } = useLayout();
-  const window = useWindowDimensions();
-  const { top, bottom, left, right } = useSafeAreaInsets();
-  const [width, height] = [window.width - left - right, window.height - top - bottom];
+export function GaugeLayout(props: GaugeLayoutProps): ReactElement {
+  const { title, face, aspect, hasArrow, othersHeight = 380, controls, children } = props;
+  const { isWide, textScale, height } = useLayout();
+  const { left, right } = useSafeAreaInsets();
+  const width = useWindowDimensions().width - left - right;
   useScreenAwake();
 
   const size = isWide
     ? Math.min(width / 2 - space.lg, (height - space.xl) / aspect)
-    : Math.min(
-        Math.min(width, COLUMN) - space.xl,
-        Math.max(SMALLEST_FACE, (height - OTHERS_HEIGHT) / aspect),
-      );
+    : Math.min(Math.min(width, COLUMN) - space.xl, Math.max(SMALLEST_FACE, (height - othersHeight) / aspect));
   const bar = controls && <View style={[CENTRED, styles.controls]}>{controls}</View>;
   const isBarFixed = textScale <= 1.3;
+  // A header has room for the badge only at a normal text size.
+  const isBadgeInHeader = !isWide && isBarFixed;
 
   return (
-    <Screen title={title} isBare={isWide}>
+    <Screen title={title} isBare={isWide} status={isBadgeInHeader && <GpsBadge />}>
       <View style={styles.columns}>
         {isWide && <View style={styles.beside}>{face(size)}</View>}
         <View style={styles.fill}>
           <ScrollView tabIndex={0} contentContainerStyle={[CENTRED, styles.middle]}>
             <View style={[styles.body, !isWide && styles.tall, !bar && styles.last]}>
-              <View style={styles.status}>
-                <GpsBadge />
-                {hasArrow && <NorthUpNote />}
-              </View>
+              {!isBadgeInHeader && (
+                <View style={styles.status}>
+                  <GpsBadge />
+                  {hasArrow && <NorthUpNote />}
+                </View>
+              )}
               <AccessNotice />
-              {!isWide && <View style={styles.middle}>{face(size)}</View>}
+              {!isWide && (
+                <View style={styles.middle}>
+                  {face(size)}
+                  {hasArrow && isBadgeInHeader && (
+                    <View style={styles.note}>
+                      <NorthUpNote />
+                    </View>
+                  )}
+                </View>
+              )}
               {children}
             </View>
             {!isBarFixed && bar}
           </ScrollView>
+          <SignalHint />
           {isBarFixed && bar}
         </View>
       </View>
@@ -83,5 +88,6 @@ const styles = StyleSheet.create({
   body: { gap: space.sm, paddingHorizontal: space.md, paddingTop: space.sm },
   last: { paddingBottom: space.md },
   status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  note: { alignItems: 'center' },
   controls: { paddingHorizontal: space.md, paddingTop: space.sm, paddingBottom: space.inset },
 });

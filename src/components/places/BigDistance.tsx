@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useSetting } from '@/hooks/usePreferences';
+import { useSetting, useStrings } from '@/hooks/usePreferences';
 import { usePlaceMetrics } from '@/hooks/usePlaceMetrics';
 import type { Place } from '@/types/place';
 import { formatExact } from '@/utils/format/distance';
@@ -11,25 +11,38 @@ import { Label } from '../ui/Label';
 
 export function BigDistance({ place, isCentred }: { place: Place; isCentred?: boolean }): ReactElement {
   const unit = useSetting('unit');
-  const { distance, exact, isOld } = usePlaceMetrics(place, ({ distance, metres, isOld }) => ({
-    distance,
-    exact: metres === null ? null : formatExact(metres, unit),
-    isOld,
-  }));
+  const { list } = useStrings();
+  const { large, small, isDimmed } = usePlaceMetrics(
+    place,
+    ({ distance, golfDistance, metres, isOld, isApproximate }) => {
+      const exact = isApproximate ? list.approximate : metres === null ? null : formatExact(metres, unit);
+      return {
+        large: golfDistance ?? distance,
+        small: golfDistance && golfDistance !== distance ? distance : exact,
+        isDimmed: isOld || isApproximate,
+      };
+    },
+  );
   return (
     <View accessible>
       <Label
         testID="big-distance"
         size="huge"
         weight="700"
-        tone={isOld ? 'faint' : 'ink'}
+        tone={isDimmed ? 'faint' : 'ink'}
         isCentred={isCentred}
       >
-        {distance}
+        {large}
       </Label>
       {/* It keeps its line when empty, so that nothing jumps on the way in. */}
-      <Label testID="exact-distance" size="lg" weight="600" tone="second" isCentred={isCentred}>
-        {exact ?? '\u00a0'}
+      <Label
+        testID="exact-distance"
+        size="lg"
+        weight="600"
+        tone={isDimmed ? 'faint' : 'second'}
+        isCentred={isCentred}
+      >
+        {small ?? '\u00a0'}
       </Label>
     </View>
   );

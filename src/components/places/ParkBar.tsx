@@ -19,14 +19,14 @@ export function ParkBar(): ReactElement {
   const { car, list } = useStrings();
   const carId = usePlacesStore((state) => findCar(state.value)?.id);
   const isEmpty = usePlacesStore((state) => state.isLoaded && state.value.length === 0);
-  const { isWaiting, park, cancel, hasJustParked } = useParking();
+  const { isWaiting, park, cancel, takeLast } = useParking();
   const hasIcons = useLayout().column >= 320;
   const add = { label: list.add, testID: 'add-place', onPress: () => router.navigate('/place/new') };
 
   if (isWaiting) {
     return (
       <BottomBar>
-        <AwaitingFix onCancel={cancel} />
+        <AwaitingFix onCancel={cancel} onUseLast={takeLast} />
       </BottomBar>
     );
   }
@@ -40,7 +40,7 @@ export function ParkBar(): ReactElement {
             isLarge
             label={car.find}
             testID="find-car"
-            onPress={() => hasJustParked() || openPlace(carId)}
+            onPress={() => openPlace(carId)}
           />
         )}
         <ActionButton

@@ -5,18 +5,16 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useFocusEffect } from 'expo-router';
 import { memo, type ReactElement, type ReactNode, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
-import { useHasPosition } from '@/hooks/useHasPosition';
-import { useSetting, useStrings } from '@/hooks/usePreferences';
 import { holdOrder, releaseOrder, useListOrderStore } from '@/stores/listOrder';
 import { space } from '@/theme/metrics';
 
-import { NorthUpNote } from '../position/NorthUpNote';
 import { CENTRED } from '../ui/ScrollColumn';
-import { SectionLabel } from '../ui/Label';
+import { NoMatches } from '../ui/SearchField';
 import { EmptyList } from './EmptyList';
 import { openPlace } from './openPlace';
+import { ListControls } from './ListControls';
 import { PlaceRow } from './PlaceRow';
 
 const Slot = memo(function Slot({ index }: { index: number }): ReactElement | null {
@@ -37,22 +35,15 @@ const releaseOnBlur = () => (): void => releaseOrder();
 const NOT_ANCHORED = { disabled: true };
 
 export function PlaceList({ above }: { above?: ReactNode }): ReactElement {
-  const { orders } = useStrings();
-  const order = useSetting('mainSort');
-  const hasPosition = useHasPosition();
   const count = useListOrderStore((state) => state.places.length);
+  const isFiltered = useListOrderStore((state) => state.filter !== null);
   const slots = useMemo(() => Array.from({ length: count }, (_, index) => index), [count]);
   useFocusEffect(releaseOnBlur);
 
   const header = (
     <View style={styles.header}>
       {above}
-      {count > 0 && (
-        <View style={styles.caption}>
-          <SectionLabel>{orders[order === 'nearest' && !hasPosition ? 'alpha' : order]}</SectionLabel>
-          <NorthUpNote />
-        </View>
-      )}
+      <ListControls />
     </View>
   );
 
@@ -69,7 +60,9 @@ export function PlaceList({ above }: { above?: ReactNode }): ReactElement {
         renderItem={renderSlot}
         keyExtractor={String}
         ListHeaderComponent={header}
-        ListEmptyComponent={EmptyList}
+        ListEmptyComponent={isFiltered ? NoMatches : EmptyList}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
         maintainVisibleContentPosition={NOT_ANCHORED}
         onScrollBeginDrag={() => holdOrder('drag')}
         onScrollEndDrag={() => releaseOrder('drag')}
@@ -80,7 +73,6 @@ export function PlaceList({ above }: { above?: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  header: { gap: space.inset, paddingHorizontal: space.md, paddingTop: space.inset, paddingBottom: space.sm },
-  caption: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
+  header: { gap: space.sm, paddingHorizontal: space.md },
   row: { marginHorizontal: space.md, marginBottom: space.sm },
 });

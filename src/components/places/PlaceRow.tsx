@@ -1,118 +1,103 @@
-/** One place with its distance, direction and travel time, in the list and under the speedometer. */
-import type { ReactElement } from 'react';
+/** One place with its distance, direction and travel time, in the list and under the compass. */
+import { memo, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { usePalette, useStrings } from '@/hooks/usePreferences';
 import { useLayout } from '@/hooks/useLayout';
-import { usePlaceMetrics } from '@/hooks/usePlaceMetrics';
+import { usePlaceMetrics, useRangeVerdict } from '@/hooks/usePlaceMetrics';
+import { usePalette, useStrings } from '@/hooks/usePreferences';
+import { useSettingsStore } from '@/stores/settings';
 import { corner, space } from '@/theme/metrics';
 import type { Place } from '@/types/place';
 
-import { Arrow } from '../position/RotatingView';
-import { Icon } from '../ui/Icon';
+import { Verdict } from '../destination/Verdict';
+import { Icon, type IconName } from '../ui/Icon';
 import { Label } from '../ui/Label';
 import { usePanelStyle } from '../ui/Panel';
 import { Touchable, type TouchableProps } from '../ui/Touchable';
+import { Direction } from './Direction';
 import { CATEGORY_ICONS } from './icons';
+import { placeSentence } from './placeSentence';
+import { RowDistance, RowTimes } from './RowParts';
 
 interface PlaceRowProps extends TouchableProps {
   place: Place;
 }
 
-/** Column widths under which the icon tile goes, and under which the figures move below the name. */
+/** Column widths under which the icon tile goes, and under which the metrics move below the name. */
 const TILE_FROM = 350;
 const ONE_LINE_FROM = 270;
 
+const Tile = memo(function Tile({ icon }: { icon: IconName }): ReactElement {
+  return (
+    <View style={[styles.tile, { backgroundColor: usePalette().tint }]}>
+      <Icon name={icon} tone="accent" />
+    </View>
+  );
+});
+
 export function PlaceRow({ place, style, ...touch }: PlaceRowProps): ReactElement {
   const strings = useStrings();
-  const { list } = strings;
-  const { tint } = usePalette();
+  const { accent } = usePalette();
   const panel = usePanelStyle();
-  const { column, textScale } = useLayout();
-  const { distance, direction, eta, arrival, hasArrow, isOld, way, parked } = usePlaceMetrics(
-    place,
-    // Text alone: the raw figures change on every fix.
-    ({ metres, bearing, journey, ...text }) => text,
-  );
+  const { column } = useLayout();
+  // Text alone: the raw values change on every fix.
+  const metrics = usePlaceMetrics(place, ({ metres, bearing, travel, ...text }) => text);
+  const { distance, golfDistance, isApproximate, direction, hasArrow, eta, arrival, way, parked, isOld } =
+    metrics;
+  const isDestination = useSettingsStore((state) => state.value.destinationId === place.id);
+  const range = useRangeVerdict(place);
+  const rangeMark = range === 'tight' || range === 'out' ? range : null;
+  const rangeText = rangeMark && strings.range.verdicts[rangeMark];
 
-  const tone = isOld ? 'faint' : 'ink';
-  const spoken = arrival
-    ? [
-        distance,
-        strings.spokenDirection(direction),
-        eta,
-        way,
-        list.arriving(arrival),
-        isOld && list.oldPosition,
-      ]
-    : [list.noDistance];
-  const sentence = [place.name, ...spoken, parked].filter(Boolean).join(', ');
+  const extras = [way, parked && place.note, parked, rangeText, isDestination && strings.destination.marked];
   const isStacked = column < ONE_LINE_FROM;
-
   return (
     <Touchable
       testID="place-row"
       // Voice control in a browser needs the name to be the visible text.
-      aria-label={Platform.OS === 'web' ? undefined : sentence}
-      style={[panel, styles.row, isStacked && styles.stacked, style]}
+      aria-label={Platform.OS === 'web' ? undefined : placeSentence(place, metrics, extras, strings)}
+      style={[
+        panel,
+        styles.row,
+        isStacked && styles.stacked,
+        isDestination && { borderColor: accent },
+        style,
+      ]}
       {...touch}
     >
-      {column >= TILE_FROM && (
-        <View style={[styles.tile, { backgroundColor: tint }]}>
-          <Icon name={CATEGORY_ICONS[place.category]} tone="accent" />
-        </View>
-      )}
+      {column >= TILE_FROM && <Tile icon={CATEGORY_ICONS[place.category]} />}
       <View style={!isStacked && styles.words}>
-        <Label testID="place-name" weight="600" tone={tone} numberOfLines={isStacked ? 2 : 1}>
-          {place.name}
-        </Label>
-        <View style={styles.times}>
-          <Label testID="place-eta" size="sm" tone="second">
-            {eta}
+        <View style={styles.title}>
+          {/* Never cut short, since two long names may differ only at the end. */}
+          <Label testID="place-name" weight="600" tone={isOld ? 'faint' : 'ink'} style={styles.name}>
+            {place.name}
           </Label>
-          {way && (
-            <Label size="sm" tone={place.isCar ? 'second' : 'accent'}>
-              {way}
-            </Label>
-          )}
-          {arrival && !parked && (
-            <Label testID="place-arrival" size="sm" tone="second">
-              {`· ${arrival}`}
-            </Label>
-          )}
+          {isDestination && <Icon name="flag" tone="accent" size={14} />}
         </View>
-        {parked && (
-          <Label size="sm" tone="second">
-            {parked}
-          </Label>
-        )}
+        <RowTimes {...{ place, eta, arrival, way, parked, isOld }} />
+        {rangeMark && <Verdict testID="place-range" kind={rangeMark} text={rangeText!} isSmall />}
       </View>
-      <View style={styles.figures}>
-        <Label testID="place-distance" size="xl" weight="700" tone={tone}>
-          {distance}
-        </Label>
-        <View style={[styles.direction, { minWidth: 38 * textScale }]}>
-          {hasArrow && <Arrow target={place} size={26} isDimmed={isOld} testID="place-arrow" />}
-          <Label
-            testID="place-direction"
-            size="xs"
-            weight="600"
-            tone={arrival && !hasArrow && !isOld ? 'good' : 'second'}
-          >
-            {direction}
-          </Label>
-        </View>
+      <View style={styles.metrics}>
+        <RowDistance {...{ distance, golfDistance, isApproximate, isOld }} />
+        <Direction {...{ place, direction, hasArrow, isOld }} arrowSize={26} idPrefix="place" />
       </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: 70, paddingRight: space.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: 64,
+    paddingVertical: space.sm,
+    paddingRight: space.sm,
+  },
   stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
   tile: { width: 36, height: 36, alignItems: 'center', justifyContent: 'center', borderRadius: corner.md },
-  words: { flex: 1, gap: 2 },
-  times: { flexDirection: 'row', alignItems: 'baseline', flexWrap: 'wrap', columnGap: space.xs },
-  figures: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.xs },
-  direction: { alignItems: 'center' },
+  words: { flex: 1 },
+  title: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  name: { flexShrink: 1 },
+  metrics: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.xs },
 });

@@ -6,7 +6,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { usePalette, useSetting, useStrings } from '@/hooks/usePreferences';
 import type { Strings } from '@/i18n';
 import { type PositionState, usePositionStore } from '@/stores/position';
-import { corner } from '@/theme/metrics';
+import { corner, space } from '@/theme/metrics';
 import type { Tone } from '@/theme/palette';
 import type { Unit } from '@/types/settings';
 import { formatShort } from '@/utils/format/distance';
@@ -16,7 +16,7 @@ import { isBlocked } from '@/utils/access';
 import { Label } from '../ui/Label';
 
 function describe(
-  { access, origin, signal, now }: PositionState,
+  { access, origin, signal, now, trip }: PositionState,
   unit: Unit,
   { gps, time }: Strings,
 ): [string, Tone] {
@@ -24,7 +24,8 @@ function describe(
   if (signal === 'waiting') return [gps.waiting, 'second'];
   if (signal === 'lost') return [gps.lost, 'danger'];
   if (signal === 'old') return [gps.old(formatAge(now - origin.timeMs, time)), 'caution'];
-  const accuracy = origin.accuracyM === null ? '' : ` ±${formatShort(Math.max(1, origin.accuracyM), unit)}`;
+  const accuracyM = trip.live?.accuracyM;
+  const accuracy = accuracyM ? ` ±${formatShort(Math.max(1, accuracyM), unit)}` : '';
   return [gps[signal] + accuracy, signal === 'good' ? 'good' : 'caution'];
 }
 
@@ -34,7 +35,7 @@ export function GpsBadge(): ReactElement {
   const unit = useSetting('unit');
   const [text, tone] = usePositionStore(useShallow((state) => describe(state, unit, strings)));
   return (
-    <View style={[styles.badge, { backgroundColor: palette.raised }]}>
+    <View style={styles.badge}>
       <View style={[styles.dot, { backgroundColor: palette[tone] }]} />
       <Label size="xs" weight="600" tone={tone} testID="gps-badge" style={styles.text}>
         {text}
@@ -44,15 +45,7 @@ export function GpsBadge(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  badge: {
-    flexDirection: 'row',
-    flexShrink: 1,
-    alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: 10,
-    paddingVertical: 6,
-    borderRadius: corner.pill,
-  },
-  dot: { width: 8, height: 8, borderRadius: corner.pill },
+  badge: { flexDirection: 'row', flexShrink: 1, maxWidth: '100%', alignItems: 'center', gap: space.xs },
+  dot: { width: 6, height: 6, borderRadius: corner.pill },
   text: { flexShrink: 1 },
 });

@@ -20,7 +20,7 @@ export function SpeedControls(): ReactElement {
   const hasIcons = useLayout().column >= 370;
   const limit = useSettingsStore((state) => shownLimit(state.value));
   const [open, setOpen] = useState<'warning' | 'mirror' | null>(null);
-  // A list, so that Undo brings everything back after a double tap on Reset.
+  // A list, so that Undo brings everything back after more than one Reset.
   const [undos, setUndos] = useState<(() => void)[]>([]);
   const close = (): void => setOpen(null);
 
@@ -31,7 +31,7 @@ export function SpeedControls(): ReactElement {
   }, [undos]);
 
   function undo(): void {
-    undos.forEach((restore) => restore());
+    [...undos].reverse().forEach((restore) => restore());
     setUndos([]);
   }
 

@@ -1,41 +1,58 @@
-/** The session's four figures. */
+/** The session's four statistics, and the time in the background that makes the distance a lower bound. */
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useSetting, useStrings } from '@/hooks/usePreferences';
 import { useSpeedText } from '@/hooks/useSpeedText';
 import { usePositionStore } from '@/stores/position';
-import { formatDistance } from '@/utils/format/distance';
+import { distanceParts } from '@/utils/format/distance';
 import { SPEED_LABEL } from '@/utils/format/speed';
-import { formatDuration } from '@/utils/format/time';
+import { formatElapsed } from '@/utils/format/time';
 
-import { StatTile } from '../ui/StatTile';
+import { Label } from '../ui/Label';
 import { WrapRow } from '../ui/Panel';
+import { StatTile } from '../ui/StatTile';
 
-export function TripStatTiles(): ReactElement {
+export function TripStatTiles({ digits }: { digits?: 'big' | 'huge' }): ReactElement {
   const { speed, time } = useStrings();
   const unit = useSetting('unit');
-  const [distance, distanceUnit] = usePositionStore(({ reading }) =>
-    formatDistance(reading.distanceM, unit),
-  ).split(' ');
-  const moving = usePositionStore(({ reading: { movingS } }) =>
-    movingS < 60 ? time.seconds(Math.floor(movingS)) : formatDuration(movingS, time),
+  const { amount, label } = usePositionStore(
+    useShallow(({ reading }) => distanceParts(reading.distanceM, unit)),
   );
+  const moving = usePositionStore(({ reading }) => formatElapsed(reading.movingS * 1000, time));
+  const away = usePositionStore(
+    ({ reading }) => reading.awayS > 0 && formatElapsed(reading.awayS * 1000, time),
+  );
+  const speedTile = { unit: SPEED_LABEL[unit], digits };
   return (
-    <WrapRow>
-      <StatTile
-        testID="speed-max"
-        title={speed.max}
-        value={useSpeedText('maxMps')}
-        unit={SPEED_LABEL[unit]}
-      />
-      <StatTile
-        testID="speed-average"
-        title={speed.average}
-        value={useSpeedText('averageMps')}
-        unit={SPEED_LABEL[unit]}
-      />
-      <StatTile testID="speed-distance" title={speed.distance} value={distance} unit={distanceUnit} />
-      <StatTile testID="speed-moving" title={speed.moving} value={moving} />
-    </WrapRow>
+    <>
+      <WrapRow style={styles.tiles}>
+        <StatTile testID="speed-max" title={speed.max} value={useSpeedText('maxMps')} {...speedTile} />
+        <StatTile
+          testID="speed-average"
+          title={speed.average}
+          value={useSpeedText('averageMps')}
+          {...speedTile}
+        />
+        <StatTile
+          testID="speed-distance"
+          title={speed.distance}
+          value={away ? `≥ ${amount}` : amount}
+          unit={label}
+          digits={digits}
+        />
+        <StatTile testID="speed-moving" title={speed.moving} value={moving} digits={digits} />
+      </WrapRow>
+      {away && (
+        <Label testID="speed-away" size="sm" tone="second">
+          {speed.away(away)}
+        </Label>
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  tiles: { flexGrow: 1, alignContent: 'stretch' },
+});

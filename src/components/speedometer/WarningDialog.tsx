@@ -1,6 +1,5 @@
 /** Sets the speed warning by tapping alone. */
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useStrings } from '@/hooks/usePreferences';
 import { changeSettings, useSettingsStore } from '@/stores/settings';
@@ -9,13 +8,14 @@ import { SPEED_LABEL, unitToKmh } from '@/utils/format/speed';
 import { shownLimit } from '@/utils/speed/warning';
 
 import { ActionButton } from '../ui/ActionButton';
+import { CheckRow } from '../ui/CheckRow';
 import { Label } from '../ui/Label';
 import { Dialog } from '../ui/Overlay';
-import { WrapRow, GROW } from '../ui/Panel';
+import { GROW } from '../ui/Panel';
+import { Stepper } from '../ui/Stepper';
 
 const STEPS = [-10, -1, 1, 10];
 const HIGHEST = 400;
-
 const FIRST_OFFER: Record<Unit, Record<TravelMode, number>> = {
   km: { car: 50, bike: 25, hike: 6, walk: 6 },
   mi: { car: 30, bike: 15, hike: 4, walk: 4 },
@@ -26,9 +26,10 @@ export function WarningDialog({ onClose }: { onClose: () => void }): ReactElemen
   const settings = useSettingsStore((state) => state.value);
   const { unit, travelMode, warnAboveKmh } = settings;
   const [limit, setLimit] = useState(shownLimit(settings) ?? FIRST_OFFER[unit][travelMode]);
+  const [speakWarning, setSpeakWarning] = useState(settings.speakWarning);
 
   function finish(kmh: number | null): void {
-    changeSettings({ warnAboveKmh: kmh });
+    changeSettings({ warnAboveKmh: kmh, speakWarning });
     onClose();
   }
 
@@ -39,7 +40,7 @@ export function WarningDialog({ onClose }: { onClose: () => void }): ReactElemen
         <ActionButton label={speed.warnOff} onPress={() => finish(null)} style={GROW} />
       )}
       <ActionButton
-        label={speed.warnSet}
+        label={common.set}
         emphasis="filled"
         testID="dialog-confirm"
         onPress={() => finish(unitToKmh(limit, unit))}
@@ -47,34 +48,21 @@ export function WarningDialog({ onClose }: { onClose: () => void }): ReactElemen
       />
     </>
   );
+
   return (
     <Dialog title={speed.warnTitle} onClose={onClose} buttons={buttons}>
       <Label size="sm" tone="second">
         {speed.warnHint}
       </Label>
-      <View accessible aria-live="polite" style={styles.limit}>
-        <Label size="huge" weight="700">
-          {limit}
-        </Label>
-        <Label tone="second">{SPEED_LABEL[unit]}</Label>
-      </View>
-      <WrapRow>
-        {STEPS.map((step) => (
-          <ActionButton
-            key={step}
-            label={step < 0 ? `−${-step}` : `+${step}`}
-            aria-label={step < 0 ? speed.lower(-step) : speed.higher(step)}
-            emphasis="tinted"
-            isRepeatable
-            onPress={() => setLimit((current) => Math.min(HIGHEST, Math.max(1, current + step)))}
-            style={GROW}
-          />
-        ))}
-      </WrapRow>
+      <Stepper
+        value={`${limit} ${SPEED_LABEL[unit]}`}
+        steps={STEPS}
+        formatStep={String}
+        describeDown={speed.lower}
+        describeUp={speed.higher}
+        onStep={(step) => setLimit((current) => Math.min(HIGHEST, Math.max(1, current + step)))}
+      />
+      <CheckRow label={speed.speak} isChecked={speakWarning} onPress={() => setSpeakWarning(!speakWarning)} />
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({
-  limit: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'center', gap: 6 },
-});

@@ -1,4 +1,4 @@
-/** A labelled figure. Two stand side by side in a `WrapRow`, or one with large text. */
+/** A labelled value. Two stand side by side in a `WrapRow`, or one with large text. */
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,24 +7,32 @@ import { space } from '@/theme/metrics';
 
 import { Label, SectionLabel } from './Label';
 import { Panel } from './Panel';
+import { Quantity } from './Quantity';
 
 interface StatTileProps {
   title: string;
   value: string;
   unit?: string;
   isDimmed?: boolean;
+  /** Large digits, with any words among them small. */
+  digits?: 'big' | 'huge';
   testID?: string;
 }
 
-export function StatTile({ title, value, unit, isDimmed, testID }: StatTileProps): ReactElement {
+export function StatTile({ title, value, unit, isDimmed, digits, testID }: StatTileProps): ReactElement {
   const flexBasis = useLayout().column < 220 ? '100%' : '40%';
+  const tone = isDimmed ? 'faint' : 'ink';
   return (
-    <Panel accessible style={[styles.figure, { flexBasis }]}>
+    <Panel accessible style={[styles.tile, { flexBasis }]}>
       <SectionLabel>{title}</SectionLabel>
       <View style={styles.line}>
-        <Label size="xl" weight="700" tone={isDimmed ? 'faint' : 'ink'} testID={testID} style={styles.value}>
-          {value}
-        </Label>
+        {digits ? (
+          <Quantity text={value} size={digits} tone={tone} testID={testID} />
+        ) : (
+          <Label size="xl" weight="700" tone={tone} testID={testID} style={styles.value}>
+            {value}
+          </Label>
+        )}
         {unit && (
           <Label size="sm" tone="second">
             {unit}
@@ -36,7 +44,7 @@ export function StatTile({ title, value, unit, isDimmed, testID }: StatTileProps
 }
 
 const styles = StyleSheet.create({
-  figure: { flexGrow: 1, gap: 2, paddingVertical: 10 },
+  tile: { flexGrow: 1, justifyContent: 'center', paddingVertical: space.sm },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.xs },
   value: { flexShrink: 1 },
 });

@@ -31,6 +31,7 @@ export const commonStrings = {
     ok: 'OK',
     retry: 'Retry',
     save: 'Save',
+    set: 'Set',
     loading: 'Loading',
     toList: 'Back to places',
     simulated: 'Simulated drive with sample places. Nothing is saved.',

@@ -13,6 +13,8 @@ export const listStrings = {
     onFoot: 'on foot',
     arriving: (clock: string): string => `arriving ${clock}`,
     oldPosition: 'from an old position',
+    approximate: 'approximate',
+    changeOrder: 'Changes the order',
     noDistance: 'distance unknown',
   },
   car: {

@@ -27,6 +27,7 @@ export const commonStrings: typeof english = {
     ok: 'OK',
     retry: '再試行',
     save: '保存',
+    set: '設定',
     loading: '読み込み中',
     toList: '場所の一覧へ',
     simulated: 'サンプルの場所を使った模擬走行です。何も保存されません。',

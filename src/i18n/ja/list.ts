@@ -15,6 +15,8 @@ export const listStrings: typeof english = {
     onFoot: '徒歩',
     arriving: (clock) => `${clock}に到着`,
     oldPosition: '古い位置から計算',
+    approximate: 'おおよそ',
+    changeOrder: '並び順を変更します',
     noDistance: '距離は不明',
   },
   car: {

@@ -7,8 +7,15 @@ export const positionStrings: typeof english = {
     waiting: 'GPSを待機中',
     good: 'GPS',
     weak: 'GPSが弱い',
+    approximate: 'おおよそ',
     lost: '信号なし',
     old: (age) => `${age}前の位置`,
+    hints: {
+      waiting: 'まだ測位できません。空の見える所に端末を置いてください。',
+      approximate: '数値はおおよそです。空の見える所に端末を置いてください。',
+      lost: 'GPSの信号がありません。空の見える所に端末を置いてください。',
+      old: '古い位置からの数値です。空の見える所に端末を置いてください。',
+    },
   },
   access: {
     denied: '位置情報が許可されていないため、距離を表示できません。',
@@ -24,6 +31,7 @@ export const positionStrings: typeof english = {
     poor: (accuracy) => `この位置には±${accuracy}の誤差があります。`,
     old: (age) => `ここでは測位できません。最後の位置は${age}前のものです。`,
     oldTitle: '最後の位置を使いますか？',
+    useLast: (age) => `${age}前の位置を使う`,
     useOld: '使う',
     accuracy: (accuracy) => `誤差 ±${accuracy}`,
   },

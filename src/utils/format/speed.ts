@@ -20,10 +20,14 @@ export function unitToKmh(speed: number, unit: Unit): number {
   return (speed * METRES_PER[unit]) / 1000;
 }
 
-/** Under 10, a whole number is too coarse for anyone but a driver. */
+/** The number on screen. Under 10, a whole one is too coarse for anyone but a driver. */
+export function shownSpeed(speedMps: number, unit: Unit, mode: TravelMode): number {
+  const speed = mpsToUnit(speedMps, unit);
+  return mode !== 'car' && speed < 10 ? Math.round(speed * 10) / 10 : Math.round(speed);
+}
+
 export function formatSpeed(speedMps: number | null, unit: Unit, mode: TravelMode): string {
   if (speedMps === null) return UNKNOWN;
-  const speed = mpsToUnit(speedMps, unit);
-  const tenths = Math.round(speed * 10);
-  return mode !== 'car' && tenths < 100 ? (tenths / 10).toFixed(1) : String(Math.round(speed));
+  const speed = shownSpeed(speedMps, unit, mode);
+  return speed.toFixed(mode !== 'car' && speed < 10 ? 1 : 0);
 }

@@ -20,6 +20,19 @@ export function formatAge(ms: number, words: TimeWords): string {
   return ms < 2 * DAY_MS ? words.hours(Math.floor(seconds / 3600)) : words.days(Math.floor(ms / DAY_MS));
 }
 
+/** Time gone by, as a stopwatch reads it: never rounded up, and with the minutes beside the hours. */
+export function formatElapsed(ms: number, words: TimeWords): string {
+  const minutes = Math.floor(ms / 60_000);
+  return minutes >= 60 && ms < 2 * DAY_MS
+    ? words.hoursMinutes(Math.floor(minutes / 60), minutes % 60)
+    : formatAge(ms, words);
+}
+
+/** The minute of arrival: the clock's minute plus the duration as shown, so that the two always agree. */
+export function arrivalMs(now: number, seconds: number): number {
+  return (Math.floor(now / 60_000) + (seconds < 60 ? 0 : Math.round(seconds / 60))) * 60_000;
+}
+
 function timeOfDay(moment: Date, is24Hour: boolean, words: TimeWords): string {
   const hours = moment.getHours();
   const minutes = String(moment.getMinutes()).padStart(2, '0');

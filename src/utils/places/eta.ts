@@ -5,7 +5,7 @@ import type { Settings, TravelMode } from '@/types/settings';
 
 import { distanceM } from '../geo/sphere';
 
-const DETOUR: Record<TravelMode, number> = { car: 1.3, bike: 1.2, hike: 1.1, walk: 1.1 };
+export const DETOUR: Record<TravelMode, number> = { car: 1.3, bike: 1.2, hike: 1.1, walk: 1.1 };
 const ROAD_FRESH_MS = 10 * 60_000;
 const ROAD_WITHIN_M = 200;
 
@@ -38,4 +38,25 @@ export function estimateTravel(
     return { mode, metres: road.roadMeters, seconds: road.durationSec, isRoad: true };
   const metres = straightM * DETOUR[mode];
   return { mode, metres, seconds: (metres * 3.6) / speedsKmh[mode], isRoad: false };
+}
+
+interface TravelContext {
+  origin: Point;
+  now: number;
+  settings: Settings;
+}
+
+/** The way to a place that lies `straightM` off, by its cached road estimate while that is fresh. */
+export function travelTo(
+  place: Place,
+  straightM: number,
+  road: RouteEstimate | undefined,
+  { origin, now, settings }: TravelContext,
+): TravelEstimate {
+  return estimateTravel(
+    straightM,
+    modeFor(place, settings),
+    settings.modeSpeedsKmh,
+    freshRoad(road, origin, now),
+  );
 }

@@ -52,7 +52,9 @@ test.each([
   [4, 1, 'Here'],
   [6, null, 'N'],
   [14, 15, 'Here'],
-  [21, 500, 'N'],
+  [21, 80, 'N'],
+  [21, 500, '--'],
+  [600, 500, 'N'],
 ])('%s m away with an accuracy of %s m is %s', (metres, accuracyM, direction) => {
   expect(see(place('Cache', offset(LOUVRE, metres)), { accuracyM }).direction).toBe(direction);
 });
@@ -65,7 +67,7 @@ test('a road estimate counts for the car, under 10 minutes old and within 200 m'
     durationSec: 420,
     fetchedAt: new Date(NOW).toISOString(),
   };
-  const isRoad = (options) => see(place('Tower'), { road, ...options }).journey.isRoad;
+  const isRoad = (options) => see(place('Tower'), { road, ...options }).travel.isRoad;
   expect(see(place('Tower'), { road }).eta).toBe('7 min');
   expect([isRoad({ now: NOW + 599_000 }), isRoad({ from: offset(LOUVRE, 199) })]).toEqual([true, true]);
   expect([

@@ -4,12 +4,13 @@ import type { Fix, Point } from '@/types/position';
 import type { Settings, Unit } from '@/types/settings';
 import type { RowWords } from '@/types/words';
 
-import { formatDistance } from '../format/distance';
+import { formatDistance, formatGolf } from '../format/distance';
 import { UNKNOWN } from '../format/speed';
-import { formatClock, formatDuration } from '../format/time';
+import { arrivalMs, formatClock, formatDuration } from '../format/time';
 import { compassPoint } from '../geo/angles';
 import { bearingDeg, distanceM } from '../geo/sphere';
-import { freshRoad, type TravelEstimate, modeFor, estimateTravel } from './eta';
+import { isCoarse } from '../speed/limits';
+import { type TravelEstimate, travelTo } from './eta';
 
 /** Inside the fix's accuracy a bearing is noise. The bounds keep a poor fix from calling a far place near. */
 const HERE_MIN_M = 5;
@@ -31,10 +32,14 @@ export function distanceAndBearing(
 ): DistanceAndBearing {
   if (!from) return { metres: null, bearing: null, distance: UNKNOWN, direction: UNKNOWN };
   const metres = distanceM(from, place);
-  const isHere = metres < Math.min(HERE_MAX_M, Math.max(HERE_MIN_M, from.accuracyM ?? 0));
+  const accuracyM = from.accuracyM ?? 0;
+  const distance = formatDistance(metres, unit);
+  // Inside a coarse position's circle, the place may lie any way at all.
+  if (isCoarse(from) && metres < accuracyM) return { metres, bearing: null, distance, direction: UNKNOWN };
+  const isHere = metres < Math.min(HERE_MAX_M, Math.max(HERE_MIN_M, accuracyM));
   const bearing = isHere ? null : bearingDeg(from, place);
   const direction = bearing === null ? words.here : words.points[compassPoint(bearing)];
-  return { metres, bearing, distance: formatDistance(metres, unit), direction };
+  return { metres, bearing, distance, direction };
 }
 
 export interface MeasureContext {
@@ -46,7 +51,10 @@ export interface MeasureContext {
 }
 
 export interface PlaceMetrics extends DistanceAndBearing {
-  journey: TravelEstimate | null;
+  /** For a golf place within a shot or two: yards or metres, which then lead. */
+  golfDistance: string | null;
+  isApproximate: boolean;
+  travel: TravelEstimate | null;
   eta: string;
   arrival: string | null;
 }
@@ -58,20 +66,25 @@ export function measurePlace(
 ): PlaceMetrics {
   const { origin, now, settings, words, is24Hour } = context;
   const straightLine = distanceAndBearing(place, origin, settings.unit, words);
-  if (!origin || straightLine.metres === null)
-    return { ...straightLine, journey: null, eta: UNKNOWN, arrival: null };
-
-  const mode = modeFor(place, settings);
-  const journey = estimateTravel(
-    straightLine.metres,
-    mode,
-    settings.modeSpeedsKmh,
-    freshRoad(road, origin, now),
-  );
+  const { metres } = straightLine;
+  if (!origin || metres === null) {
+    return {
+      ...straightLine,
+      golfDistance: null,
+      isApproximate: false,
+      travel: null,
+      eta: UNKNOWN,
+      arrival: null,
+    };
+  }
+  const travel = travelTo(place, metres, road, { origin, now, settings });
+  const isApproximate = isCoarse(origin);
   return {
     ...straightLine,
-    journey,
-    eta: formatDuration(journey.seconds, words.time),
-    arrival: formatClock(now + journey.seconds * 1000, now, is24Hour, words.time),
+    golfDistance: place.category === 'golf' && !isApproximate ? formatGolf(metres, settings.unit) : null,
+    isApproximate,
+    travel,
+    eta: formatDuration(travel.seconds, words.time),
+    arrival: formatClock(arrivalMs(now, travel.seconds), now, is24Hour, words.time),
   };
 }

@@ -2,7 +2,7 @@
 import type { Fix } from '@/types/position';
 
 import { distanceM } from '../geo/sphere';
-import { accuracyOf, POOR_ACCURACY_M, secondsBetween } from './limits';
+import { secondsBetween, uncertaintyM } from './limits';
 
 /** Between two fixes, a position that moves slower than this has stopped. */
 const CREEP_MPS = 1;
@@ -14,20 +14,25 @@ const EVIDENCE_S = 10;
 export interface ZeroRun {
   /** Where movement is measured from. */
   anchor: Fix;
-  isFalse: boolean;
+  isMoving: boolean;
+  /** The last of these zeros that the positions disproved. For a while after it, any movement does the same. */
+  disproved: Fix | null;
 }
 
 /** Judges a fix that reports exactly 0. `run` is the verdict on the previous fix, if that did too. */
 export function judgeZero(run: ZeroRun | null, previous: Fix | null, fix: Fix): ZeroRun {
-  if (accuracyOf(fix) > POOR_ACCURACY_M) return { anchor: fix, isFalse: true };
-  if (!previous) return { anchor: fix, isFalse: false };
-
-  const paceMps = distanceM(previous, fix) / secondsBetween(previous, fix);
-  if (!(paceMps >= CREEP_MPS)) return { anchor: fix, isFalse: false };
-  if (paceMps > ROLLING_MPS && (previous.speedMps ?? 0) > ROLLING_MPS) return { anchor: fix, isFalse: true };
+  const isRecent = (earlier: Fix): boolean => secondsBetween(earlier, fix) <= EVIDENCE_S;
+  const disproved = run?.disproved ?? null;
+  const paceMps = previous ? distanceM(previous, fix) / secondsBetween(previous, fix) : 0;
+  if (!previous || !(paceMps >= CREEP_MPS)) return { anchor: fix, isMoving: false, disproved };
 
   const anchor = run?.anchor ?? previous;
-  if (distanceM(anchor, fix) > accuracyOf(anchor) + accuracyOf(fix)) return { anchor: fix, isFalse: true };
-  if (secondsBetween(anchor, fix) > EVIDENCE_S) return { anchor: fix, isFalse: false };
-  return { anchor, isFalse: run?.isFalse ?? false };
+  const isRolling = paceMps > ROLLING_MPS && (disproved !== null || (previous.speedMps ?? 0) > ROLLING_MPS);
+  if (isRolling || distanceM(anchor, fix) > uncertaintyM(anchor, fix))
+    return { anchor: fix, isMoving: true, disproved: fix };
+  return {
+    anchor: isRecent(anchor) ? anchor : fix,
+    isMoving: disproved !== null && isRecent(disproved),
+    disproved,
+  };
 }

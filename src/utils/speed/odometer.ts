@@ -1,80 +1,149 @@
-/** Distance and moving time: speed summed over time, with straight lines across stretches that have none. */
+/** Distance and moving time: speed summed over time, and straight lines where there is no speed to sum. */
 import type { Fix } from '@/types/position';
 
 import { distanceM } from '../geo/sphere';
 import {
-  acceleration,
-  accuracyOf,
-  HARDEST_BRAKING_MPS2,
-  POOR_ACCURACY_M,
+  areConsecutive,
+  DROPOUT_S,
+  integrateM,
+  isCoarse,
+  type Sample,
   secondsBetween,
-  SIGNAL_LOST_MS,
   STILL_BELOW_MPS,
+  uncertaintyM,
 } from './limits';
+import { advanceMovement, CREEP_MPS, type Movement, movementFrom } from './movement';
+import { addTotals, type Totals, ZERO_TOTALS } from './totals';
 
-/** A resting receiver's brief twitches of speed add up to less than this. */
-const DEPARTURE_M = 5;
 /** Stated accuracy holds two times in three. At twice that, a resting phone's wander is very rare. */
 const WANDER = 2;
-/** With no speed to compare, a position that moves faster than this (250 km/h) has jumped. */
+/** With no higher speed to compare, a position that moves faster than this (250 km/h) has jumped. */
 const JUMP_MPS = 70;
-
-export interface Totals {
-  distanceM: number;
-  movingS: number;
-}
-
-export const ZERO_TOTALS: Totals = { distanceM: 0, movingS: 0 };
 
 export interface Odometer {
   total: Totals;
-  /** Movement since the last stop that is still too small to count. Null once under way. */
-  departure: Totals | null;
-  /** The fix up to which movement is accounted for, with its believed speed. */
+  /** The fix up to which movement is accounted for. */
   anchor: Fix | null;
+  /** The last speed, and a zero after it that may yet prove to be a dropout. */
+  last: Sample | null;
+  zero: Sample | null;
+  movement: Movement | null;
+  /** The last speed above a creep: what a stretch with no speeds is compared with. */
+  cruiseMps: number;
+  /** The previous fix, too, lay clear of the anchor. */
+  hasLeftAnchor: boolean;
+  /** The app has been in the background since the anchor. */
+  wasAway: boolean;
 }
 
-export const FRESH_ODOMETER: Odometer = { total: ZERO_TOTALS, departure: ZERO_TOTALS, anchor: null };
+export const NEW_ODOMETER: Odometer = {
+  total: ZERO_TOTALS,
+  anchor: null,
+  last: null,
+  zero: null,
+  movement: null,
+  cruiseMps: 0,
+  hasLeftAnchor: false,
+  wasAway: false,
+};
 
-export function addTotals(a: Totals, b: Totals): Totals {
-  return { distanceM: a.distanceM + b.distanceM, movingS: a.movingS + b.movingS };
-}
-
-function roll(odometer: Odometer, from: number, to: number, seconds: number, anchor: Fix): Odometer {
-  const change = acceleration({ speedMps: from, timeMs: 0 }, { speedMps: to, timeMs: seconds * 1000 });
-  const meanMps = Math.abs(change) > HARDEST_BRAKING_MPS2 ? Math.min(from, to) : (from + to) / 2;
-  const leg = { distanceM: meanMps * seconds, movingS: meanMps > 0 ? seconds : 0 };
-  const moved = addTotals(odometer.departure ?? ZERO_TOTALS, leg);
-  const counts = odometer.departure === null || moved.distanceM >= DEPARTURE_M;
-  const pending = counts ? null : moved;
+function countUpTo(odometer: Odometer, fix: Fix, leg: Partial<Totals> = {}): Odometer {
   return {
-    total: counts ? addTotals(odometer.total, moved) : odometer.total,
-    departure: to === 0 ? ZERO_TOTALS : pending,
-    anchor,
+    ...odometer,
+    total: addTotals(odometer.total, leg),
+    anchor: fix,
+    hasLeftAnchor: false,
+    wasAway: false,
   };
 }
 
-function bridge(odometer: Odometer, from: Fix, to: Fix, seconds: number): Odometer {
-  const metres = distanceM(from, to);
-  const fastestMps = Math.max(from.speedMps ?? 0, to.speedMps ?? 0);
-  const doubtM = (accuracyOf(from) + accuracyOf(to)) * (fastestMps > 0 ? 1 : WANDER);
-  if (metres <= doubtM) return to.speedMps === null ? odometer : { ...odometer, anchor: to };
-
-  const paceMps = metres / seconds;
-  const isTravel = paceMps >= STILL_BELOW_MPS && paceMps <= Math.max(JUMP_MPS, 2 * fastestMps);
-  const leg = isTravel ? { distanceM: metres, movingS: seconds } : ZERO_TOTALS;
-  return { ...odometer, total: addTotals(odometer.total, leg), anchor: to };
+/** A straight line. Covered at under half the usual speed, it held a stop, and only the rest is moving time. */
+function straightLeg({ total, cruiseMps }: Odometer, from: Fix, to: Fix): Partial<Totals> {
+  const [seenM, seconds] = [distanceM(from, to), secondsBetween(from, to)];
+  const usualMps = Math.max(cruiseMps, to.speedMps ?? 0, total.movingS > 0 ? total.seenM / total.movingS : 0);
+  const paceMps = seenM / seconds;
+  if (paceMps > Math.max(JUMP_MPS, 2 * usualMps)) return {};
+  const movingS = paceMps < usualMps / 2 ? seenM / usualMps : seconds;
+  // Between two stops, a creep is the position's drift.
+  const isDrift =
+    paceMps < STILL_BELOW_MPS && Math.max(from.speedMps ?? 0, to.speedMps ?? 0) < STILL_BELOW_MPS;
+  return isDrift ? {} : { seenM, movingS };
 }
 
-/** `speedMps` is the believed speed of the fix, or null. */
-export function advanceOdometer(odometer: Odometer, fix: Fix, speedMps: number | null): Odometer {
-  if (accuracyOf(fix) > POOR_ACCURACY_M) return odometer;
-  const from = odometer.anchor;
-  const to = { ...fix, speedMps };
-  const seconds = from ? secondsBetween(from, to) : 0;
-  if (!from || seconds <= 0) return { ...odometer, anchor: to };
+/** For a fix whose speed is missing or shows no movement: the positions alone may show it. */
+function followPosition(odometer: Odometer, anchor: Fix, fix: Fix): Odometer {
+  const [metres, seconds] = [distanceM(anchor, fix), secondsBetween(anchor, fix)];
+  const marginM = uncertaintyM(anchor, fix);
+  if (metres > WANDER * marginM) {
+    // One stray position comes back; a traveller does not.
+    if (!odometer.hasLeftAnchor) return { ...odometer, hasLeftAnchor: true };
+    return { ...countUpTo(odometer, fix, straightLeg(odometer, anchor, fix)), movement: null };
+  }
+  const isResting = metres < marginM && seconds * STILL_BELOW_MPS > marginM;
+  return isResting ? countUpTo(odometer, fix) : { ...odometer, hasLeftAnchor: false };
+}
 
-  return from.speedMps !== null && speedMps !== null && seconds * 1000 <= SIGNAL_LOST_MS
-    ? roll(odometer, from.speedMps, speedMps, seconds, to)
-    : bridge(odometer, from, to, seconds);
+/** From the anchor to the first speed after a stretch with none, such as a tunnel. */
+function bridge(odometer: Odometer, anchor: Fix, to: Sample): Odometer {
+  const [metres, marginM] = [distanceM(anchor, to), uncertaintyM(anchor, to)];
+  const fromMps = anchor.speedMps ?? to.speedMps;
+  if (Math.min(fromMps, to.speedMps) >= STILL_BELOW_MPS) {
+    // Where the positions allow that the speed simply held, it is the finer measure.
+    const seenM = integrateM({ ...anchor, speedMps: fromMps }, to);
+    if (Math.abs(seenM - metres) <= marginM)
+      return countUpTo(odometer, to, { seenM, movingS: secondsBetween(anchor, to) });
+  }
+  const isAtRest = Math.max(fromMps, to.speedMps) < STILL_BELOW_MPS;
+  const hasMoved = metres > (isAtRest ? WANDER : 1) * marginM;
+  return countUpTo(odometer, to, hasMoved ? straightLeg(odometer, anchor, to) : {});
+}
+
+function takeSpeed(odometer: Odometer, anchor: Fix, sample: Sample): Odometer {
+  const { last } = odometer;
+  const cruiseMps = sample.speedMps > CREEP_MPS ? sample.speedMps : odometer.cruiseMps;
+  const taken = { last: sample, zero: null, cruiseMps };
+  if (!last || !areConsecutive(last, sample) || last.timeMs < anchor.timeMs) {
+    return { ...bridge(odometer, anchor, sample), ...taken };
+  }
+  const { movement, counted } = advanceMovement(odometer.movement ?? movementFrom(last), last, sample);
+  const next = { ...odometer, ...taken, movement };
+  return movement.evidenceM > 0 ? countUpTo(next, sample, counted) : followPosition(next, anchor, sample);
+}
+
+/** Phones report an unknown speed as 0. A brief one between two speeds is a stop only if the positions say so. */
+function isDropout(before: Sample, zero: Sample, after: Sample): boolean {
+  const withStopM = integrateM(before, zero) + integrateM(zero, after);
+  const middleM = (withStopM + integrateM(before, after)) / 2;
+  return distanceM(before, after) + uncertaintyM(before, after) / 2 > middleM;
+}
+
+/** `fix.speedMps` is null unless the spike filter has passed it. */
+export function advanceOdometer(odometer: Odometer, fix: Fix): Odometer {
+  const { anchor, last, zero } = odometer;
+  if (isCoarse(fix)) return odometer;
+  const sample = fix.speedMps === null ? null : (fix as Sample);
+  const restart = { last: sample, zero: null, movement: null };
+  if (!anchor || fix.timeMs < anchor.timeMs) return { ...countUpTo(odometer, fix), ...restart };
+  if (fix.timeMs === anchor.timeMs) return odometer;
+  if (odometer.wasAway) {
+    const metres = distanceM(anchor, fix);
+    return {
+      ...countUpTo(odometer, fix, { unseenM: metres > uncertaintyM(anchor, fix) ? metres : 0 }),
+      ...restart,
+    };
+  }
+  if (!sample) return last && areConsecutive(last, fix) ? odometer : followPosition(odometer, anchor, fix);
+
+  if (last && last.speedMps > 0 && areConsecutive(last, zero ?? sample)) {
+    if (sample.speedMps === 0 && secondsBetween(zero ?? sample, sample) < DROPOUT_S) {
+      return { ...odometer, zero: zero ?? sample };
+    }
+    if (zero && sample.speedMps > 0 && isDropout(last, zero, sample)) {
+      const speedMps = (last.speedMps + sample.speedMps) / 2;
+      return advanceOdometer(takeSpeed(odometer, anchor, { ...zero, speedMps }), sample);
+    }
+  }
+  return zero
+    ? advanceOdometer(takeSpeed(odometer, anchor, zero), sample)
+    : takeSpeed(odometer, anchor, sample);
 }

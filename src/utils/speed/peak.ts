@@ -1,60 +1,55 @@
-/** The session's maximum. A speed stays in it only if its fix was sound and the next one bears it out. */
-import type { Fix } from '@/types/position';
-
+/** The session's maximum, from the speeds that the spike filter has passed. */
 import {
-  acceleration,
   accuracyOf,
-  HARDEST_BRAKING_MPS2,
+  areConsecutive,
+  isCoarse,
   type Sample,
+  secondsBetween,
   SIGNAL_LOST_MS,
-  WEAK_ACCURACY_M,
+  STILL_BELOW_MPS,
 } from './limits';
 
 /** After an outage a receiver overshoots for several seconds while it catches up with the vehicle. */
 const SETTLING_MS = 20_000;
 /** A fix this accurate has a full view of the sky and needs no time to settle. */
 const SHARP_ACCURACY_M = 15;
-/** Brisk acceleration. Gaining this much in a second and losing it in the next is a glitch. */
-const SURGE_MPS2 = 4;
+/** A silence of this many of the receiver's usual intervals is an outage. */
+const OUTAGE_INTERVALS = 3;
 
 export interface Peak {
-  keptMps: number;
-  /** The two latest speeds. `latest` is on trial until the next one comes. */
-  before: Sample | null;
-  latest: (Sample & { isSound: boolean }) | null;
-  /** When the present unbroken run of speeds began, or null after a break. */
-  steadySince: number | null;
+  trustedMps: number;
+  /** The highest speed from a fix that was too poor or too soon after an outage. */
+  doubtfulMps: number;
+  last: Sample | null;
+  usualIntervalS: number | null;
+  /** When the present unbroken run of speeds began. */
+  steadySinceMs: number;
 }
 
-export const NO_PEAK: Peak = { keptMps: 0, before: null, latest: null, steadySince: null };
+export const NO_PEAK: Peak = {
+  trustedMps: 0,
+  doubtfulMps: 0,
+  last: null,
+  usualIntervalS: null,
+  steadySinceMs: 0,
+};
 
-function isSpike(before: Sample | null, suspect: Sample, after: Sample): boolean {
-  const fall = -acceleration(suspect, after);
-  if (!before) return fall > HARDEST_BRAKING_MPS2;
-  const fellBack = Math.abs(after.speedMps - before.speedMps) < SURGE_MPS2;
-  const roseSharply = suspect.speedMps - before.speedMps > SURGE_MPS2;
-  return roseSharply && fall > (fellBack ? SURGE_MPS2 : HARDEST_BRAKING_MPS2);
-}
+export function advancePeak(peak: Peak, sample: Sample): Peak {
+  const { last } = peak;
+  const intervalS = last && areConsecutive(last, sample) ? secondsBetween(last, sample) : null;
+  const usualS = peak.usualIntervalS ?? intervalS ?? 0;
+  const isUnbroken =
+    intervalS !== null && intervalS <= Math.max(SIGNAL_LOST_MS / 1000, OUTAGE_INTERVALS * usualS);
+  const steadySinceMs = isUnbroken ? peak.steadySinceMs : sample.timeMs;
 
-export function peakMps({ keptMps, latest }: Peak): number {
-  return Math.max(keptMps, latest?.isSound ? latest.speedMps : 0);
-}
-
-/** `speedMps` is the believed speed of the fix, or null. */
-export function advancePeak(peak: Peak, fix: Fix, speedMps: number | null): Peak {
-  if (speedMps === null) return { ...peak, steadySince: null };
-  const { before, latest } = peak;
-  const sample = { speedMps, timeMs: fix.timeMs };
-
-  const isUnbroken = latest !== null && fix.timeMs - latest.timeMs <= SIGNAL_LOST_MS;
-  const steadySince = (isUnbroken ? peak.steadySince : null) ?? fix.timeMs;
-  const needed = fix.timeMs - steadySince >= SETTLING_MS ? WEAK_ACCURACY_M : SHARP_ACCURACY_M;
-
-  const wasSpike = latest !== null && isSpike(before, latest, sample);
+  const hasSettled = sample.timeMs - steadySinceMs >= SETTLING_MS;
+  const isTrusted = hasSettled ? !isCoarse(sample) : accuracyOf(sample) <= SHARP_ACCURACY_M;
+  const field = isTrusted ? 'trustedMps' : 'doubtfulMps';
   return {
-    keptMps: wasSpike ? peak.keptMps : peakMps(peak),
-    before: wasSpike ? before : latest,
-    latest: { ...sample, isSound: accuracyOf(fix) <= needed },
-    steadySince,
+    ...peak,
+    [field]: Math.max(peak[field], sample.speedMps < STILL_BELOW_MPS ? 0 : sample.speedMps),
+    last: sample,
+    usualIntervalS: intervalS === null ? peak.usualIntervalS : usualS + (intervalS - usualS) / 4,
+    steadySinceMs,
   };
 }

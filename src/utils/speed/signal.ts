@@ -1,15 +1,13 @@
 /** How far the position can be trusted just now. */
 import type { Fix } from '@/types/position';
 
-import { SIGNAL_LOST_MS, WEAK_ACCURACY_M } from './limits';
-import type { Trip } from './trip';
+import { accuracyOf, isCoarse, SIGNAL_LOST_MS, WEAK_ACCURACY_M } from './limits';
+import { OLD_AFTER_MS, type Trip } from './trip';
 
-/** Long enough to ride out an underpass without dimming the list. */
-const OLD_AFTER_MS = 30_000;
 /** A saved spot must be where the user stands now. */
 const FRESH_FOR_MS = 10_000;
 
-export type Signal = 'waiting' | 'good' | 'weak' | 'lost' | 'old';
+export type Signal = 'waiting' | 'good' | 'weak' | 'approximate' | 'lost' | 'old';
 
 function positionWithin({ position, hasAnswered }: Trip, now: number, limitMs: number): Fix | null {
   // A position from the future means that the clock was set back, so its age is unknown.
@@ -23,7 +21,13 @@ export function signalOf(trip: Trip, now: number): Signal {
   if (!positionWithin(trip, now, OLD_AFTER_MS)) return 'old';
   if (!trip.live) return 'waiting';
   if (now - trip.live.timeMs >= SIGNAL_LOST_MS) return 'lost';
-  return (trip.live.accuracyM ?? 0) > WEAK_ACCURACY_M ? 'weak' : 'good';
+  if (isCoarse(trip.position)) return 'approximate';
+  return accuracyOf(trip.live) > WEAK_ACCURACY_M ? 'weak' : 'good';
+}
+
+/** Fixes are coming in. */
+export function isLive(signal: Signal): boolean {
+  return signal === 'good' || signal === 'weak' || signal === 'approximate';
 }
 
 /** The position, if it is recent enough to be saved without a question. */

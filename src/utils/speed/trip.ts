@@ -1,37 +1,35 @@
-/** The one reducer from fixes and time to the speed and session figures on screen. */
+/** The one reducer from fixes and time to the position, the speed and the session's statistics. */
 import type { Fix, RawFix } from '@/types/position';
 
 import { judgeZero, type ZeroRun } from './falseZero';
-import { validateFix, NEW_FIX_CLOCK, type FixClock } from './validateFix';
-import { acceleration, type Sample, SIGNAL_LOST_MS, STILL_BELOW_MPS } from './limits';
-import {
-  addTotals,
-  advanceOdometer,
-  FRESH_ODOMETER,
-  type Odometer,
-  type Totals,
-  ZERO_TOTALS,
-} from './odometer';
-import { advancePeak, NO_PEAK, type Peak, peakMps } from './peak';
+import { accuracyOf, isCoarse, POOR_ACCURACY_M, type Sample, secondsBetween, SIGNAL_LOST_MS } from './limits';
+import { holdSpeed, type ShownSpeed, showSpeed } from './liveSpeed';
+import { advanceOdometer, NEW_ODOMETER, type Odometer } from './odometer';
+import { advancePeak, NO_PEAK, type Peak } from './peak';
+import { filterSpikes, NEW_SPIKE_FILTER, type SpikeFilter } from './spikeFilter';
+import { addTotals, type Totals, ZERO_TOTALS } from './totals';
+import { type FixClock, NEW_FIX_CLOCK, validateFix } from './validateFix';
 
-/** Most false zeros pass within this time, and a vehicle's speed changes little in it. */
-const HOLD_MS = 3000;
-/** Five times gravity. Such a leap is a glitch unless the next fix agrees. */
-const LEAP_MPS2 = 50;
+/** Long enough to ride out an underpass without dimming the list. */
+export const OLD_AFTER_MS = 30_000;
 
 export interface Trip {
   clock: FixClock;
-  /** The newest position: live, cached or stored. */
+  /** The best recent position: live, cached or stored. */
   position: Fix | null;
   /** Whether the receiver has answered since the watch began, if only from its cache. */
   hasAnswered: boolean;
   /** The latest live fix since the watch began. */
   live: Fix | null;
   zeros: ZeroRun | null;
-  /** The speed to show, and the last moment at which to show it. */
-  shown: (Sample & { courseDeg: number | null; until: number }) | null;
+  shown: ShownSpeed | null;
+  spikes: SpikeFilter;
   peak: Peak;
+  /** It is never reset. The screen shows what it has counted since `baseline`. */
   odometer: Odometer;
+  baseline: { totals: Totals; timeMs: number };
+  /** When the app went to the background, while it is there. */
+  leftAtMs: number | null;
 }
 
 export const NEW_TRIP: Trip = {
@@ -41,37 +39,51 @@ export const NEW_TRIP: Trip = {
   live: null,
   zeros: null,
   shown: null,
+  spikes: NEW_SPIKE_FILTER,
   peak: NO_PEAK,
-  odometer: FRESH_ODOMETER,
+  odometer: NEW_ODOMETER,
+  baseline: { totals: ZERO_TOTALS, timeMs: -Infinity },
+  leftAtMs: null,
 };
 
-export interface TripStats extends Totals {
-  maxMps: number;
-}
-
-export interface Reading extends TripStats {
-  speedMps: number | null;
-  averageMps: number | null;
-}
-
-function believedSpeed(previous: Fix | null, fix: Fix): number | null {
-  if (fix.speedMps === null) return null;
-  // A reported zero may mean "unknown", so nothing counts as a leap from it.
-  const leapt =
-    previous?.speedMps &&
-    acceleration(
-      { speedMps: previous.speedMps, timeMs: previous.timeMs },
-      { speedMps: fix.speedMps, timeMs: fix.timeMs },
-    ) > LEAP_MPS2;
-  if (leapt) return null;
-  return fix.speedMps < STILL_BELOW_MPS ? 0 : fix.speedMps;
+/** A coarse fix does not displace a recent position that is still far better, allowing for the way since. */
+function betterPosition(held: Fix | null, fix: Fix): Fix {
+  if (!held || !isCoarse(fix)) return fix;
+  const ageS = secondsBetween(held, fix);
+  const isRecent = ageS >= 0 && ageS * 1000 < OLD_AFTER_MS;
+  return isRecent && 1.5 * accuracyOf(held) + ageS * (held.speedMps ?? 0) < accuracyOf(fix) ? held : fix;
 }
 
 /** Takes a position that is not live, unless a newer one is already held. */
 export function applyCachedFix(trip: Trip, old: Fix): Trip {
-  return trip.live || (trip.position && trip.position.timeMs >= old.timeMs)
-    ? trip
-    : { ...trip, position: old };
+  const isOutdated = trip.live || (trip.position && trip.position.timeMs >= old.timeMs);
+  return isOutdated ? trip : { ...trip, position: betterPosition(trip.position, old) };
+}
+
+/** Of a leg that spans a reset, as in a tunnel, only the share after the reset is shown. */
+function moveBaseline({ baseline, odometer: before }: Trip, after: Odometer): Trip['baseline'] {
+  const [startMs, endMs] = [before.anchor?.timeMs ?? Infinity, after.anchor?.timeMs ?? -Infinity];
+  if (!(startMs < baseline.timeMs && baseline.timeMs <= endMs)) return baseline;
+  const leg = addTotals(after.total, before.total, -1);
+  return {
+    ...baseline,
+    totals: addTotals(baseline.totals, leg, (baseline.timeMs - startMs) / (endMs - startMs)),
+  };
+}
+
+function countFix(trip: Trip, fix: Fix): Pick<Trip, 'spikes' | 'peak' | 'odometer' | 'baseline'> {
+  const { filter, passed } =
+    fix.speedMps === null ? { filter: trip.spikes, passed: [] } : filterSpikes(trip.spikes, fix as Sample);
+  // A suspect's position is used only while suspects follow each other, since its speed may yet pass.
+  const isWaiting = filter.suspect === fix && !filter.isInGlitch;
+  const fixes = isWaiting || passed.at(-1) === fix ? passed : [...passed, { ...fix, speedMps: null }];
+  const odometer = fixes.reduce(advanceOdometer, trip.odometer);
+  return {
+    spikes: filter,
+    peak: passed.reduce(advancePeak, trip.peak),
+    odometer,
+    baseline: moveBaseline(trip, odometer),
+  };
 }
 
 export function receiveFix(trip: Trip, raw: RawFix, now: number): Trip {
@@ -79,68 +91,36 @@ export function receiveFix(trip: Trip, raw: RawFix, now: number): Trip {
   if (!fix) return { ...trip, clock };
   if (!isLive) return applyCachedFix({ ...trip, clock, hasAnswered: true }, fix);
 
-  const zeros = fix.speedMps === 0 ? judgeZero(trip.zeros, trip.live, fix) : null;
-  const speedMps = zeros?.isFalse ? null : believedSpeed(trip.live, fix);
-  const held =
-    zeros?.isFalse && trip.shown?.speedMps ? { ...trip.shown, until: trip.shown.timeMs + HOLD_MS } : null;
-
+  const zeros = fix.speedMps === 0 ? judgeZero(trip.zeros, trip.live && trip.position, fix) : null;
+  const isZeroInDoubt = zeros && (zeros.isMoving || accuracyOf(fix) > POOR_ACCURACY_M);
   return {
+    ...trip,
+    ...countFix(trip, zeros?.isMoving ? { ...fix, speedMps: null } : fix),
     clock,
-    position: fix,
+    position: betterPosition(trip.position, fix),
     hasAnswered: true,
     live: fix,
     zeros,
-    shown:
-      speedMps === null
-        ? held
-        : { speedMps, courseDeg: fix.courseDeg, timeMs: now, until: now + SIGNAL_LOST_MS - 1 },
-    peak: advancePeak(trip.peak, fix, speedMps),
-    odometer: advanceOdometer(trip.odometer, fix, speedMps),
+    shown: isZeroInDoubt ? holdSpeed(trip.shown) : showSpeed(trip.live, fix),
   };
 }
 
-/** The watch has stopped. What happens until it starts again is no part of the session. */
+/** The watch has stopped, so there is no speed, and the position is old until it answers again. */
 export function interrupt(trip: Trip): Trip {
-  return {
-    ...trip,
-    hasAnswered: false,
-    live: null,
-    zeros: null,
-    shown: null,
-    odometer: { ...trip.odometer, anchor: null },
-  };
+  return { ...trip, hasAnswered: false, live: null, zeros: null, shown: null };
 }
 
-export function readTrip({ shown, peak, odometer }: Trip, now: number): Reading {
-  const speedMps = shown && now >= shown.timeMs && now <= shown.until ? shown.speedMps : null;
-  const maxMps = Math.max(peakMps(peak), speedMps ?? 0);
-  const { distanceM, movingS } = odometer.total;
-  const meanMps = distanceM / movingS;
-  // An average well above the maximum rests on positions alone; a hair above it is rounding.
-  const averageMps = meanMps <= maxMps * 1.05 ? Math.min(meanMps, maxMps) : null;
-  return { speedMps, maxMps, averageMps, distanceM, movingS };
+export function enterBackground(trip: Trip, now: number): Trip {
+  return { ...trip, leftAtMs: now };
 }
 
-/** Starts the figures again from the speed now on screen, and returns what that took away. */
-export function clearStats(trip: Trip, now: number): { trip: Trip; cleared: TripStats } {
-  const { peak, odometer } = trip;
-  const isCurrent = readTrip(trip, now).speedMps !== null;
-  return {
-    trip: {
-      ...trip,
-      peak: { ...peak, keptMps: 0, latest: isCurrent ? peak.latest : null },
-      odometer: { ...odometer, total: ZERO_TOTALS, anchor: isCurrent ? odometer.anchor : null },
-    },
-    cleared: { ...odometer.total, maxMps: isCurrent ? peak.keptMps : peakMps(peak) },
-  };
-}
-
-/** Undoes `clearStats`, keeping what has been counted since. */
-export function restoreStats(trip: Trip, cleared: TripStats): Trip {
-  const { peak, odometer } = trip;
-  return {
-    ...trip,
-    peak: { ...peak, keptMps: Math.max(peak.keptMps, cleared.maxMps) },
-    odometer: { ...odometer, total: addTotals(odometer.total, cleared) },
-  };
+/** An absence that is no longer than a few missed fixes, such as for a system dialog, is an ordinary gap. */
+export function enterForeground(trip: Trip, now: number): Trip {
+  const { odometer, leftAtMs } = trip;
+  const awayMs = now - (leftAtMs ?? now);
+  if (Math.abs(awayMs) <= SIGNAL_LOST_MS || !trip.position) return { ...trip, leftAtMs: null };
+  const total = addTotals(odometer.total, { awayS: Math.max(0, awayMs) / 1000 });
+  // A speed that was still waiting for its next fix marks where the app left off.
+  const anchor = trip.spikes.suspect ?? odometer.anchor;
+  return { ...trip, leftAtMs: null, odometer: { ...odometer, total, anchor, wasAway: true } };
 }

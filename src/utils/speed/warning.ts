@@ -1,7 +1,7 @@
 /** The speed warning. It judges the digits on screen, so 50 never warns at a limit of 50. */
 import type { Settings } from '@/types/settings';
 
-import { formatSpeed, kmhToUnit } from '../format/speed';
+import { kmhToUnit, shownSpeed } from '../format/speed';
 
 /** To warn again, speed must first fall this far below the limit: more than a cruising foot wavers. */
 const REARM_SHARE = 0.95;
@@ -23,7 +23,7 @@ export function advanceWarning(warning: Warning, speedMps: number | null, settin
   const limit = shownLimit(settings);
   if (limit === null) return NO_WARNING;
   if (speedMps === null) return { isOver: false, hasFired: warning.hasFired };
-  const speed = Number(formatSpeed(speedMps, settings.unit, settings.travelMode));
+  const speed = shownSpeed(speedMps, settings.unit, settings.travelMode);
   const isOver = speed > limit;
   return { isOver, hasFired: isOver || (warning.hasFired && speed >= limit * REARM_SHARE) };
 }
