@@ -7,6 +7,7 @@ import { Screen } from '@/components/frame/Screen';
 import { EraseDamagedRow } from '@/components/frame/StorageNotice';
 import { ModeOptions } from '@/components/places/ModeOptions';
 import { ModeSpeedField } from '@/components/settings/ModeSpeedField';
+import { TransferRows } from '@/components/settings/TransferRows';
 import { ScrollColumn } from '@/components/ui/ScrollColumn';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Options } from '@/components/ui/Options';
@@ -18,7 +19,7 @@ import { APPEARANCES, LANGUAGE_CHOICES, TRAVEL_MODES, UNITS } from '@/types/sett
 const HALF = { flexGrow: 1, flexBasis: '40%' } as const;
 
 export function SettingsScreen(): ReactElement {
-  const { settings, units, list, display, help, about } = useStrings();
+  const { settings, units, list, transfer, display, help, about } = useStrings();
   const { unit, appearance, language } = useSettingsStore((state) => state.value);
   return (
     <Screen title={settings.title}>
@@ -45,11 +46,14 @@ export function SettingsScreen(): ReactElement {
             ))}
           </WrapRow>
         </Section>
-        <LinkRow
-          label={display.title}
-          icon="list-outline"
-          onPress={() => router.navigate('/settings/display')}
-        />
+        <Section title={transfer.title}>
+          <LinkRow
+            label={display.title}
+            icon="list-outline"
+            onPress={() => router.navigate('/settings/display')}
+          />
+          <TransferRows />
+        </Section>
         <Section title={settings.appearance}>
           <Options
             label={settings.appearance}

@@ -11,6 +11,7 @@ import { positionStrings } from './position';
 import { searchStrings } from './search';
 import { settingsStrings } from './settings';
 import { speedStrings } from './speed';
+import { transferStrings } from './transfer';
 import { widgetStrings } from './widget';
 
 export const en = {
@@ -26,6 +27,7 @@ export const en = {
   ...searchStrings,
   ...settingsStrings,
   ...speedStrings,
+  ...transferStrings,
   ...widgetStrings,
 };
 

@@ -12,6 +12,7 @@ import { positionStrings } from './position';
 import { searchStrings } from './search';
 import { settingsStrings } from './settings';
 import { speedStrings } from './speed';
+import { transferStrings } from './transfer';
 import { widgetStrings } from './widget';
 
 export const ja: Strings = {
@@ -27,5 +28,6 @@ export const ja: Strings = {
   ...searchStrings,
   ...settingsStrings,
   ...speedStrings,
+  ...transferStrings,
   ...widgetStrings,
 };
