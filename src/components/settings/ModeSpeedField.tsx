@@ -1,5 +1,5 @@
-/** One travel mode's speed. It is stored when the field is left, so half a number is never stored. */
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+/** One travel mode's speed. Each usable figure is stored as it is typed, so leaving by any way loses nothing. */
+import { type ReactElement, useState } from 'react';
 
 import { useSetting, useStrings } from '@/hooks/usePreferences';
 import { changeSettings } from '@/stores/settings';
@@ -9,35 +9,28 @@ import { formatModeSpeed, parseModeSpeed } from '@/utils/settings/modeSpeed';
 
 import { Field } from '../ui/Field';
 
-function store(mode: TravelMode, kmh: number | null): void {
-  if (kmh !== null) changeSettings({ modeSpeedsKmh: { [mode]: kmh } });
-}
-
 /** Give it a new key when the unit changes. */
 export function ModeSpeedField({ mode, unit }: { mode: TravelMode; unit: Unit }): ReactElement {
   const { modes, settings } = useStrings();
   const kmh = useSetting('modeSpeedsKmh')[mode];
-  const [typed, setTyped] = useState<string | null>(null);
-  const unstored = useRef<number | null>(null);
-  // Going back with the keyboard open leaves the field without a blur.
-  useEffect(() => () => store(mode, unstored.current), [mode]);
+  const [draft, setDraft] = useState<{ text: string; kmhBefore: number } | null>(null);
 
-  const isWrong = typed !== null && parseModeSpeed(typed, unit) === null;
+  function type(text: string): void {
+    const kmhBefore = draft?.kmhBefore ?? kmh;
+    setDraft({ text, kmhBefore });
+    // A refused 250 must not leave the 25 that was typed on the way to it.
+    changeSettings({ modeSpeedsKmh: { [mode]: parseModeSpeed(text, unit) ?? kmhBefore } });
+  }
+
+  const isWrong = draft !== null && parseModeSpeed(draft.text, unit) === null;
   const [min, max] = [MODE_SPEED_KMH.min, MODE_SPEED_KMH.max].map((limit) => formatModeSpeed(limit, unit));
   return (
     <Field
       label={`${modes[mode]} (${SPEED_LABEL[unit]})`}
-      value={typed ?? formatModeSpeed(kmh, unit)}
+      value={draft?.text ?? formatModeSpeed(kmh, unit)}
       error={isWrong ? settings.speedRange(min, max, SPEED_LABEL[unit]) : null}
-      onChangeText={(text) => {
-        setTyped(text);
-        unstored.current = parseModeSpeed(text, unit);
-      }}
-      onBlur={() => {
-        store(mode, unstored.current);
-        unstored.current = null;
-        if (!isWrong) setTyped(null);
-      }}
+      onChangeText={type}
+      onBlur={() => !isWrong && setDraft(null)}
       keyboardType="decimal-pad"
       returnKeyType="done"
       selectTextOnFocus
