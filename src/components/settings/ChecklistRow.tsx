@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native';
 
 import { setVisibility } from '@/stores/places';
 import type { Place } from '@/types/place';
+import { type Surface, SURFACES } from '@/utils/places/surfaces';
 
 import { Panel } from '../ui/Panel';
 import { CheckRow } from '../ui/CheckRow';
-import { type Surface, SURFACES } from '@/utils/places/surfaces';
 
 interface ChecklistRowProps {
   place: Place;

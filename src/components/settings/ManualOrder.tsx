@@ -8,13 +8,14 @@ import { useStrings } from '@/hooks/usePreferences';
 import { rankPlaces } from '@/stores/places';
 import { space, TOUCH } from '@/theme/metrics';
 import type { Place } from '@/types/place';
+import { type Surface, SURFACES } from '@/utils/places/surfaces';
 
-import { IconOnlyButton } from '../ui/ActionButton';
+import { ActionButton, IconOnlyButton } from '../ui/ActionButton';
 import { CENTRED } from '../ui/ScrollColumn';
 import { Icon } from '../ui/Icon';
 import { Label } from '../ui/Label';
 import { ChecklistRow } from './ChecklistRow';
-import { type Surface, SURFACES } from '@/utils/places/surfaces';
+import { MoveToTopButton } from './MoveToTopButton';
 
 const PAGE_SIZE = 24;
 /** Pages overlap, so that a place can be dragged from one into the next. */
@@ -31,6 +32,12 @@ export function ManualOrder({ places, surface, header }: ManualOrderProps): Reac
   const scroller = useAnimatedRef<Animated.ScrollView>();
   const [first, setFirst] = useState(0);
   const page = places.slice(first, first + PAGE_SIZE);
+  const countAfter = places.length - first - page.length;
+
+  function showNextPage(): void {
+    setFirst(first + PAGE_STEP);
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }
 
   function move(from: number, to: number): void {
     if (to === from || to < 0 || to >= places.length) return;
@@ -43,12 +50,7 @@ export function ManualOrder({ places, surface, header }: ManualOrderProps): Reac
     const at = first + index;
     return (
       <ChecklistRow place={item} surface={surface}>
-        <IconOnlyButton
-          label={display.top(item.name)}
-          icon="arrow-up-outline"
-          disabled={at === 0}
-          onPress={() => move(at, 0)}
-        />
+        <MoveToTopButton place={item} surface={surface} disabled={at === 0} />
         <Sortable.Handle>
           <View
             accessible
@@ -72,7 +74,11 @@ export function ManualOrder({ places, surface, header }: ManualOrderProps): Reac
   }
 
   return (
-    <Animated.ScrollView ref={scroller} contentContainerStyle={[CENTRED, styles.body]}>
+    <Animated.ScrollView
+      ref={scroller}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[CENTRED, styles.body]}
+    >
       {header}
       {places.length > PAGE_SIZE && (
         <View style={styles.pager}>
@@ -80,6 +86,7 @@ export function ManualOrder({ places, surface, header }: ManualOrderProps): Reac
             label={display.earlier}
             icon="chevron-back"
             disabled={first === 0}
+            isRepeatable
             onPress={() => setFirst(first - PAGE_STEP)}
           />
           <Label size="sm" tone="second">
@@ -88,7 +95,8 @@ export function ManualOrder({ places, surface, header }: ManualOrderProps): Reac
           <IconOnlyButton
             label={display.later}
             icon="chevron-forward"
-            disabled={first + PAGE_SIZE >= places.length}
+            disabled={countAfter <= 0}
+            isRepeatable
             onPress={() => setFirst(first + PAGE_STEP)}
           />
         </View>
@@ -105,6 +113,15 @@ export function ManualOrder({ places, surface, header }: ManualOrderProps): Reac
         scrollableRef={scroller}
         onDragEnd={({ fromIndex, toIndex }) => move(first + fromIndex, first + toIndex)}
       />
+      {countAfter > 0 && (
+        <ActionButton
+          label={display.more(countAfter)}
+          icon="chevron-forward"
+          emphasis="tinted"
+          onPress={showNextPage}
+          style={styles.more}
+        />
+      )}
     </Animated.ScrollView>
   );
 }
@@ -112,5 +129,6 @@ export function ManualOrder({ places, surface, header }: ManualOrderProps): Reac
 const styles = StyleSheet.create({
   body: { padding: space.md },
   pager: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  more: { marginTop: space.sm },
   handle: { width: TOUCH, height: TOUCH, alignItems: 'center', justifyContent: 'center' },
 });

@@ -24,5 +24,14 @@ export const settingsStrings = {
     page: (first: number, last: number, count: number): string => `${first}–${last} of ${count}`,
     earlier: 'Earlier places',
     later: 'Later places',
+    more: (count: number): string => `${count.toLocaleString('en')} more ${count === 1 ? 'place' : 'places'}`,
+    matches: (count: number): string => `${count.toLocaleString('en')} ${count === 1 ? 'match' : 'matches'}`,
+    showAll: 'Show all',
+    hideAll: 'Hide all',
+    deleteAll: 'Delete all',
+    deleteTitle: (count: number): string =>
+      `Delete ${count.toLocaleString('en')} ${count === 1 ? 'place' : 'places'}?`,
+    deleteBody: (names: string): string => `${names}\n\nThis cannot be undone.`,
+    delete: 'Delete',
   },
 };

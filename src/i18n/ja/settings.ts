@@ -25,5 +25,13 @@ export const settingsStrings: typeof english = {
     page: (first, last, count) => `${count}件中 ${first}〜${last}`,
     earlier: '前の場所',
     later: '次の場所',
+    more: (count) => `続きの${count.toLocaleString('ja')}件`,
+    matches: (count) => `${count.toLocaleString('ja')}件が一致`,
+    showAll: 'すべて表示',
+    hideAll: 'すべて非表示',
+    deleteAll: 'すべて削除',
+    deleteTitle: (count) => `${count.toLocaleString('ja')}件の場所を削除しますか？`,
+    deleteBody: (names) => `${names}\n\nこの操作は元に戻せません。`,
+    delete: '削除',
   },
 };
