@@ -1,6 +1,6 @@
 import { gpx as toGeoJson } from '@tmcw/togeojson';
 import { DOMParser, onWarningStopParsing } from '@xmldom/xmldom';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { previewOf } from '../../../tests/support/gpx';
