@@ -196,3 +196,23 @@ test('a render that throws gives the error page, and Retry brings the places bac
   await app.fix(offset(EIFFEL, 500));
   await expect(app.id('place-distance')).toHaveText('0.5 km');
 });
+
+test('no icon’s name is broken in two, at any width or text size', async ({ app, page }) => {
+  await app.open('/place/new');
+  const broken = [];
+  for (const scale of [1, 1.125, 1.5, 2]) {
+    await app.setTextScale(scale);
+    await page.reload();
+    for (const width of [320, 360, 390, 430, 480]) {
+      await page.setViewportSize({ width, height: 844 });
+      await page.waitForTimeout(100);
+      const lines = await page.getByText('Hunting').evaluate((label) => {
+        const range = new Range();
+        range.selectNodeContents(label);
+        return range.getClientRects().length;
+      });
+      if (lines !== 1) broken.push({ scale, width });
+    }
+  }
+  expect(broken).toEqual([]);
+});

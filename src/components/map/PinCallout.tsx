@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
   callout: {
     position: 'absolute',
     alignSelf: 'center',
-    width: '94%',
+    width: '96%',
     maxWidth: 400,
     maxHeight: '90%',
     gap: space.sm,

@@ -55,7 +55,7 @@ function MovablePlot({ places, points, size, actions }: PlotProps & Required<Map
   const touched = useRef<Pixel>({ x: 0, y: 0 });
   const pins = usePins(places, view);
   const chosen = pins.find((pin) => pin.places[0].id === chosenId);
-  const names = placeNames(pins, size, PIN_SIZE, typeScale.xs * textScale);
+  const names = placeNames(pins, size, PIN_SIZE, typeScale.xs * Math.min(textScale, BAR_TEXT_GROWTH));
   if (isMoving && chosenId) setChosenId(null);
 
   function noteTouch({ nativeEvent }: GestureResponderEvent): void {

@@ -5,7 +5,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { usePalette, useStrings } from '@/hooks/usePreferences';
 import { usePositionStore } from '@/stores/position';
-import { corner, space, TOUCH } from '@/theme/metrics';
+import { BAR_TEXT_GROWTH, corner, space, TOUCH } from '@/theme/metrics';
 import type { Place } from '@/types/place';
 import type { NameBox, Pin } from '@/utils/geo/pins';
 import { type Pixel, type PlotView, toPixel } from '@/utils/geo/plotView';
@@ -42,7 +42,7 @@ const PinHead = memo(function PinHead({ places, onPress }: PinHeadProps): ReactE
       <Icon name={isCar ? 'car' : CATEGORY_ICONS[category]} tone="page" size={18} />
       {places.length > 1 && (
         <View style={[styles.more, { backgroundColor: palette.ink }]}>
-          <Label size="xs" weight="700" tone="page" allowFontScaling={false} numberOfLines={1}>
+          <Label size="xs" weight="700" tone="page" maxFontSizeMultiplier={1} numberOfLines={1}>
             {`+${places.length - 1}`}
           </Label>
         </View>
@@ -74,6 +74,7 @@ export function PinName({ box: { name, left, top, width } }: { box: NameBox }): 
   return (
     <Label
       testID="map-name"
+      maxFontSizeMultiplier={BAR_TEXT_GROWTH}
       aria-hidden
       size="xs"
       weight="600"

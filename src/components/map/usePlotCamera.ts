@@ -31,7 +31,10 @@ const MIN_GROUP_SPAN_M = 10;
 
 /** The plot less a margin for the pins, and above and below for their names and the buttons. */
 function roomIn({ width, height }: Size): Size {
-  return { width: width - 1.5 * TOUCH, height: Math.max(height / 2, height - 4.5 * TOUCH) };
+  return {
+    width: Math.min(0.8 * width, width - 1.5 * TOUCH),
+    height: Math.max(height / 2, height - 4.5 * TOUCH),
+  };
 }
 
 export function usePlotCamera(points: readonly Point[], size: Size): [PlotView, PlotCamera] {

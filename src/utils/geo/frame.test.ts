@@ -79,5 +79,5 @@ test('a name is drawn only where it covers no pin or name, and inside the plot',
     pin('At the edge', 5, 300),
     pin('Crowded out', 60, 300),
   ];
-  expect(placeNames(pins, size, 34, 12)).toMatchObject([{ name: 'Below' }, { name: 'At the edge', left: 0 }]);
+  expect(placeNames(pins, size, 34, 12)).toMatchObject([{ name: 'Below' }, { name: 'At the edge', left: 4 }]);
 });

@@ -21,6 +21,7 @@ type Box = Omit<NameBox, 'id' | 'name'>;
 const COLUMN_KEY = 2 ** 26;
 const NEIGHBOURS = [0, -1, 1].flatMap((column) => [0, -1, 1].map((row) => column * COLUMN_KEY + row));
 const MAX_NAME_EMS = 12;
+const EDGE_PX = 4;
 
 /** A pin for each place. The car goes first, so that it always leads its group. */
 export function pinsOf(places: readonly Place[]): Pin[] {
@@ -83,8 +84,8 @@ export function placeNames(pins: readonly Pin[], plot: Size, pinSize: number, fo
   const boxes: NameBox[] = [];
   for (const { x, y, places } of pins.filter((pin) => pin.places.length === 1)) {
     const [{ id, name }] = places;
-    const width = Math.min(plot.width, fontSize * Math.min(MAX_NAME_EMS, widthInEms(name)));
-    const left = Math.max(0, Math.min(x - width / 2, plot.width - width));
+    const width = fontSize * Math.min(MAX_NAME_EMS, widthInEms(name));
+    const left = Math.max(EDGE_PX, Math.min(x - width / 2, plot.width - width - EDGE_PX));
     const box = { id, name, left, top: y + radius + 1, width, height: 1.3 * fontSize };
     if (box.top + box.height > plot.height || taken.some((other) => overlap(box, other))) continue;
     taken.push(box);
