@@ -18,7 +18,7 @@ import { normalizeCharacters, tokenize } from './parseTokens';
 import { distanceM } from './sphere';
 
 /** Room for a message with a long link. More would stall the form. */
-export const MAX_LENGTH = 2000;
+const MAX_LENGTH = 2000;
 /** Two spellings of a position that lie this near are one place. */
 const SAME_PLACE_M = 50;
 /** UTM, MGRS and the British grid. */
