@@ -200,7 +200,7 @@ test('a render that throws gives the error page, and Retry brings the places bac
 test('no icon’s name is broken in two, at any width or text size', async ({ app, page }) => {
   await app.open('/place/new');
   const broken = [];
-  for (const scale of [1, 1.125, 1.5, 2]) {
+  for (const scale of [0.75, 1, 1.125, 1.5, 2]) {
     await app.setTextScale(scale);
     await page.reload();
     for (const width of [320, 360, 390, 430, 480]) {

@@ -29,7 +29,9 @@ const ICON_ROOM = 28;
 export function Options<Value extends string>(props: OptionsProps<Value>): ReactElement {
   const { label, values, names, chosen, onChoose, icons, testIDs, minWidth = 60, isTabs } = props;
   const palette = usePalette();
-  const width = useLayout().column - 2 * space.md;
+  const { column, textScale } = useLayout();
+  // Small text gains no room, since icons and padding do not shrink with it.
+  const width = column * Math.min(1, textScale) - 2 * space.md;
   // Only counts that fill each line, so that the widths stay equal.
   const columns = [4, 3, 2].find((count) => values.length % count === 0 && count * minWidth <= width) ?? 1;
   const isStacked = width / columns < minWidth + ICON_ROOM;
