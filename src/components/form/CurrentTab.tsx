@@ -15,14 +15,15 @@ import type { FormPartProps } from './types';
 export function CurrentTab({ form: { position, setPosition }, hasTried }: FormPartProps): ReactElement {
   const { form, fix: words, common } = useStrings();
   const unit = useSetting('unit');
-  const { isWaiting, take, cancel } = usePositionCapture();
+  const { isWaiting, take, takeLast, cancel } = usePositionCapture();
 
   async function takePosition(): Promise<void> {
     const taken = await take();
     if (!taken) return;
-    const { fix, ageWarning, accuracyWarning } = taken;
+    const { fix, wasChosen, ageWarning, accuracyWarning } = taken;
     if (
       ageWarning &&
+      !wasChosen &&
       !(await ask({ title: words.oldTitle, body: ageWarning, confirm: words.useOld, cancel: common.cancel }))
     )
       return;
@@ -38,7 +39,7 @@ export function CurrentTab({ form: { position, setPosition }, hasTried }: FormPa
     <>
       <AccessNotice />
       {isWaiting ? (
-        <AwaitingFix onCancel={cancel} />
+        <AwaitingFix onCancel={cancel} onUseLast={takeLast} />
       ) : (
         <ActionButton
           label={form.takeFix}
