@@ -93,10 +93,10 @@ test('a destination is picked by tapping, and is still chosen after a restart', 
   await app.press('Choose a destination');
   await app.press('Home', 'radio');
   await page.reload();
-  await app.id('place-row').waitFor();
+  await app.id('destination-card').waitFor();
   await app.fix(LOUVRE);
-  await expect(app.id('place-name')).toHaveText('Home');
-  await expect(app.id('place-distance')).toHaveText('12.4 km');
+  await expect(app.id('destination-name')).toHaveText('Home');
+  await expect(app.id('destination-distance')).toHaveText('12.4 km');
 });
 
 test('the mirror is flipped digits on black, and a tap leaves it', async ({ app, page }) => {

@@ -50,6 +50,8 @@ test('the card learns the pace, then the route, while the row keeps the formula'
   await travel(app, 0, 600, 3);
   expect([app.text('destination-eta'), app.text('place-eta')]).toEqual(['5 min at your pace', '8 min']);
   await travel(app, 630, 1200, 3);
+  await app.setAppState('background');
+  await app.wait(3_600_000);
 
   app = await restart();
   await app.fix(LOUVRE);

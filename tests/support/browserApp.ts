@@ -65,7 +65,11 @@ export async function browserApp(page: Page) {
       page.evaluate(() => JSON.parse(localStorage.getItem('ddf.places') ?? '{"data":[]}').data),
     /** The visible element with this test id; screens lower in the stack stay in the page. */
     id: (testId: string) => page.getByTestId(testId).filter({ visible: true }),
-    /** It first lets a double tap's time pass, since the last press may have been on the same spot. */
+    async tap(testId: string) {
+      await page.waitForTimeout(DOUBLE_TAP_MS);
+      await page.getByTestId(testId).filter({ visible: true }).first().click();
+    },
+    /** Like `tap`, it first lets a double tap's time pass, since the last press may have been on the same spot. */
     async press(name: string | RegExp, role: 'button' | 'radio' | 'tab' | 'checkbox' = 'button') {
       await page.waitForTimeout(DOUBLE_TAP_MS);
       await page.getByRole(role, { name, exact: true }).click();

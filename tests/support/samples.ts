@@ -59,3 +59,10 @@ export function storageOf({ places, settings, position, raw }: Saved): Record<st
 export function snapshotAt(at: Point, time: number) {
   return { ...at, accuracyM: 5, speedMs: 20, headingDeg: 90, timestamp: new Date(time).toISOString() };
 }
+
+/** A destination with a deadline in three hours, and 100 km of range. */
+export function plannedDrive(placeId: string, now = Date.now()): Saved {
+  const deadline = { placeId, timeMs: now + 3 * 3_600_000, hasLeft: true };
+  const range = { leftM: 100_000, setAtMs: now, unseenS: 0, countedTo: null };
+  return { settings: { destinationId: placeId }, raw: { 'ddf.journey': serialized({ deadline, range }) } };
+}
