@@ -51,8 +51,9 @@ function countDown(): void {
   const { total } = trip.odometer;
   const next = advanceRange(range, fix, counted && addTotals(total, counted, -1), settings.value.travelMode);
   useRangeStore.setState({ range: next, origin: fix, counted: total });
-  const savedAtMs = useJourneyStore.getState().value.range?.countedTo?.timeMs ?? -Infinity;
-  if (Math.abs(fix.timeMs - savedAtMs) >= SAVE_EVERY_MS) save();
+  const saved = useJourneyStore.getState().value.range;
+  const isDue = saved?.countedTo && Math.abs(fix.timeMs - saved.countedTo.timeMs) >= SAVE_EVERY_MS;
+  if (!saved?.countedTo || (isDue && saved.leftM !== next.leftM)) save();
 }
 
 export function startRange(): Unsubscribe {

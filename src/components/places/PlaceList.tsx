@@ -32,6 +32,8 @@ const Slot = memo(function Slot({ index }: { index: number }): ReactElement | nu
 
 const renderSlot = ({ item }: ListRenderItemInfo<number>): ReactElement => <Slot index={item} />;
 const releaseOnBlur = () => (): void => releaseOrder();
+/** A row that is mounted off screen costs as much on each fix as one in view. */
+const OFF_SCREEN_PX = 120;
 const NOT_ANCHORED = { disabled: true };
 
 export function PlaceList({ above }: { above?: ReactNode }): ReactElement {
@@ -59,6 +61,7 @@ export function PlaceList({ above }: { above?: ReactNode }): ReactElement {
         data={slots}
         renderItem={renderSlot}
         keyExtractor={String}
+        drawDistance={OFF_SCREEN_PX}
         ListHeaderComponent={header}
         ListEmptyComponent={isFiltered ? NoMatches : EmptyList}
         keyboardShouldPersistTaps="handled"

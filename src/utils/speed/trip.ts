@@ -118,9 +118,9 @@ export function enterBackground(trip: Trip, now: number): Trip {
 export function enterForeground(trip: Trip, now: number): Trip {
   const { odometer, leftAtMs } = trip;
   const awayMs = now - (leftAtMs ?? now);
-  if (Math.abs(awayMs) <= SIGNAL_LOST_MS || !trip.position) return { ...trip, leftAtMs: null };
-  const total = addTotals(odometer.total, { awayS: Math.max(0, awayMs) / 1000 });
   // A speed that was still waiting for its next fix marks where the app left off.
   const anchor = trip.spikes.suspect ?? odometer.anchor;
+  if (Math.abs(awayMs) <= SIGNAL_LOST_MS || !anchor) return { ...trip, leftAtMs: null };
+  const total = addTotals(odometer.total, { awayS: Math.max(0, awayMs) / 1000 });
   return { ...trip, leftAtMs: null, odometer: { ...odometer, total, anchor, wasAway: true } };
 }
