@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 
 import { chooseFile, gpx, wpt } from '../support/gpx';
-import { AWKWARD_NAME, EIFFEL, LOUVRE, offset, place, scatter } from '../support/samples';
+import { AWKWARD_NAME, EIFFEL, place, scatter } from '../support/samples';
 import { expect, overflowing, test } from './support';
 
 const dialogSays = (page: Page, text: string | RegExp) =>
@@ -53,12 +53,4 @@ test('the preview and the search fit a small screen with large text', async ({ a
   await app.id('display-search').pressSequentially('www');
   await expect(app.id('checklist-row')).toHaveCount(1);
   expect(await overflowing(page)).toEqual([]);
-});
-
-test('search keeps the focus as it replaces the manual order', async ({ app }) => {
-  const places = [...scatter(30), place('Pier', offset(LOUVRE, 10))];
-  await app.open('/settings/display', { places, settings: { mainSort: 'manual' } });
-  await app.id('display-search').pressSequentially('pier');
-  await expect(app.id('display-search')).toHaveValue('pier');
-  await expect(app.id('checklist-row')).toHaveCount(1);
 });

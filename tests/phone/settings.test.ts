@@ -72,13 +72,13 @@ describe('Display settings', () => {
     app = await open('/settings/display', { places: [...scatter(11), ...ponds] });
     await app.type('display-search', 'ETANG');
     expect(rows(app)).toEqual(['Étang', 'Pier']);
-    await app.press('Delete all');
+    await app.press('Delete these');
     await app.tap('dialog-cancel');
     expect(storedPlaces()).toHaveLength(13);
-    await app.press('Delete all');
+    await app.press('Delete these');
     expect(app.has('Delete 2 places?')).toBe(true);
     await app.tap('dialog-confirm');
-    expect([storedPlaces(), app.has('No matches'), app.has('Delete all')]).toEqual([
+    expect([storedPlaces(), app.has('No matches'), app.has('Delete these')]).toEqual([
       scatter(11),
       true,
       false,
@@ -91,12 +91,12 @@ describe('Display settings', () => {
     const app = await open('/settings/display', { places: [...scatter(20), ...ponds] });
     const hidden = () => ['showOnMain', 'showOnWidget'].map((flag) => storedNames((one) => !one[flag]));
     await app.type('display-search', 'etang');
-    await app.press('Hide all');
+    await app.press('Hide these');
     expect(hidden()).toEqual([['Étang', 'Pier'], []]);
     await app.press('Widget', 'tab');
-    await app.press('Hide all');
+    await app.press('Hide these');
     await app.type('display-search', 'pier');
-    await app.press('Show all');
+    await app.press('Show these');
     expect(hidden()).toEqual([['Étang', 'Pier'], ['Étang']]);
   });
 

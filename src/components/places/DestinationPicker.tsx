@@ -1,6 +1,6 @@
 /** Picks the destination from the saved places. */
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useMemo, useState } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLayout } from '@/hooks/useLayout';
@@ -26,9 +26,10 @@ const CHOICE_HEIGHT = 56;
 /** The half row shows that the list goes on. */
 const VISIBLE_CHOICES = 7.5;
 const NO_DESTINATION = { id: null };
-type Choice = Place | typeof NO_DESTINATION;
 const NOT_ANCHORED = { disabled: true };
 const MOSTLY_VISIBLE = { itemVisiblePercentThreshold: 75, minimumViewTime: 0 };
+
+type Choice = Place | typeof NO_DESTINATION;
 
 function PlaceChoice({ place, ...rest }: { place: Place } & Omit<CheckRowProps, 'label'>): ReactElement {
   const { distance, isOld } = usePlaceMetrics(place, ({ distance, isOld }) => ({ distance, isOld }));
@@ -60,6 +61,12 @@ export function DestinationPicker({ onClose }: { onClose: () => void }): ReactEl
   const chosenIndex = choices.findIndex(({ id }) => id === destinationId);
   const [lastVisibleIndex, setLastVisibleIndex] = useState(Infinity);
   const countBelow = choices.length - 1 - lastVisibleIndex;
+  const listRef = useRef<FlashListRef<Choice>>(null);
+
+  function searchFromTop(text: string): void {
+    setQuery(text);
+    listRef.current?.scrollToOffset({ offset: 0 });
+  }
 
   function renderChoice({ item }: { item: Choice }): ReactElement {
     const choice = {
@@ -81,11 +88,17 @@ export function DestinationPicker({ onClose }: { onClose: () => void }): ReactEl
   const height = Math.min(places.length + 1, VISIBLE_CHOICES) * CHOICE_HEIGHT * textScale;
   const list = (
     <>
-      {isOffered && <SearchField query={query} onChange={setQuery} testID="destination-search" />}
+      {isOffered && (
+        // A browser gives a dialog's first focus to this box. On the field it would raise the keyboard.
+        <View tabIndex={-1}>
+          <SearchField query={query} onChange={searchFromTop} testID="destination-search" />
+        </View>
+      )}
       <View style={[styles.list, { height, borderColor }]}>
         <FlashList
-          // A search starts from the top, and clearing it goes back to the chosen place.
+          // Clearing the search goes back to the chosen place.
           key={String(isSearching)}
+          ref={listRef}
           data={choices}
           renderItem={renderChoice}
           initialScrollIndex={!isSearching && chosenIndex > 1 ? chosenIndex - 1 : undefined}
@@ -119,6 +132,6 @@ export function DestinationPicker({ onClose }: { onClose: () => void }): ReactEl
 
 const styles = StyleSheet.create({
   list: { flexShrink: 1, borderTopWidth: 1, borderBottomWidth: 1 },
-  choice: { minHeight: CHOICE_HEIGHT, paddingRight: space.sm },
+  choice: { minHeight: CHOICE_HEIGHT, paddingVertical: space.xs, paddingRight: space.sm },
   more: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

@@ -41,9 +41,14 @@ export function MatchActions({ matches, surface }: MatchActionsProps): ReactElem
   return (
     <Section title={display.matches(matches.length)}>
       <WrapRow>
-        <ActionButton label={display.showAll} onPress={() => setShown(true)} style={GROW} />
-        <ActionButton label={display.hideAll} onPress={() => setShown(false)} style={GROW} />
-        <ActionButton label={display.deleteAll} icon="trash-outline" onPress={confirmDelete} style={GROW} />
+        <ActionButton label={display.showMatches} onPress={() => setShown(true)} style={GROW} />
+        <ActionButton label={display.hideMatches} onPress={() => setShown(false)} style={GROW} />
+        <ActionButton
+          label={display.deleteMatches}
+          icon="trash-outline"
+          onPress={confirmDelete}
+          style={GROW}
+        />
       </WrapRow>
     </Section>
   );

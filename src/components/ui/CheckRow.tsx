@@ -1,6 +1,6 @@
 /** A whole-row checkbox, or one radio button of a list. */
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { Label } from './Label';
@@ -11,7 +11,7 @@ export interface CheckRowProps extends TouchableProps {
   label: string;
   isChecked: boolean;
   kind?: 'checkbox' | 'radio';
-  /** Stands after the label. */
+  /** Stands after the label, or under it when both do not fit. */
   children?: ReactNode;
 }
 
@@ -31,13 +31,16 @@ export function CheckRow({
   return (
     <Touchable role={kind} aria-checked={isChecked} aria-label={label} style={[styles.row, style]} {...rest}>
       <Icon name={MARKS[kind][Number(isChecked)]} size={24} tone={isChecked ? 'accent' : 'second'} />
-      <Label style={styles.label}>{label}</Label>
-      {children}
+      <View style={styles.body}>
+        <Label style={styles.label}>{label}</Label>
+        {children}
+      </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.inset },
-  label: { flex: 1 },
+  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.inset },
+  label: { flexGrow: 1, flexShrink: 1 },
 });

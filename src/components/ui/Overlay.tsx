@@ -49,7 +49,7 @@ export function Dialog({ title, onClose, buttons, list, children }: DialogProps)
           <View style={[styles.box, { backgroundColor: bar, borderColor: rule }]}>
             <ScrollView
               keyboardShouldPersistTaps="handled"
-              style={styles.scroller}
+              style={[styles.scroller, list !== undefined && styles.whole]}
               contentContainerStyle={styles.body}
             >
               <Label size="lg" weight="600" role="heading">
@@ -84,5 +84,6 @@ const styles = StyleSheet.create({
     borderRadius: corner.xl,
   },
   scroller: { flexGrow: 0 },
+  whole: { flexShrink: 0 },
   body: { gap: space.md },
 });

@@ -26,9 +26,9 @@ export const settingsStrings = {
     later: 'Later places',
     more: (count: number): string => `${count.toLocaleString('en')} more ${count === 1 ? 'place' : 'places'}`,
     matches: (count: number): string => `${count.toLocaleString('en')} ${count === 1 ? 'match' : 'matches'}`,
-    showAll: 'Show all',
-    hideAll: 'Hide all',
-    deleteAll: 'Delete all',
+    showMatches: 'Show these',
+    hideMatches: 'Hide these',
+    deleteMatches: 'Delete these',
     deleteTitle: (count: number): string =>
       `Delete ${count.toLocaleString('en')} ${count === 1 ? 'place' : 'places'}?`,
     deleteBody: (names: string): string => `${names}\n\nThis cannot be undone.`,
