@@ -38,6 +38,7 @@ describe('a waypoint', () => {
     ['<name>A &amp; &lt;b&gt; &#233;&#x1F697; &amp;amp;</name>', 'A & <b> é🚗 &amp;', null],
     ['<name>A <![CDATA[&amp; <b>]]]]><![CDATA[>]]><!-- not this --></name>', 'A &amp; <b>]]>', null],
     ['<name xml:lang="fr">\r\n  Cafe\u0301\r\n  Nord\r\n</name><desc>a\r\nb</desc>', 'Café Nord', 'a\nb'],
+    ['<name>Old&#160;oak\u00a0</name>', 'Old oak', null],
     ['<name>007</name><desc>007</desc><cmt>007</cmt>', '007', null],
     ['<name/><desc>Ford</desc><cmt>Shallow</cmt>', 'Ford', 'Shallow'],
     ['<link href="x"><text>Site</text><type>Geocache</type></link>', '48.100000, 2.200000', null],

@@ -27,8 +27,10 @@ interface WaypointDetails extends Pick<Place, 'name' | 'note' | 'category'> {
   hasOwnName: boolean;
 }
 
-const nameIn = (text: string | undefined): string => (text ? cleanName(text) : '');
-const noteIn = (text: string | undefined): string | null => (text ? cleanNote(text) : null);
+/** Text from web pages has no-break spaces, which would make a saved place look new. */
+const plainSpaces = (text: string): string => text.replace(/\u00a0/g, ' ');
+const nameIn = (text: string | undefined): string => (text ? cleanName(plainSpaces(text)) : '');
+const noteIn = (text: string | undefined): string | null => (text ? cleanNote(plainSpaces(text)) : null);
 
 /** A geocache's `name` is its code, which goes to the note. Texts are whole, whatever their length. */
 export function readDetails({ name, desc, cmt, urlname, sym, type, cacheName }: Waypoint): WaypointDetails {
