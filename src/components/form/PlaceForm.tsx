@@ -91,7 +91,15 @@ export function PlaceForm(start: FormStart): ReactElement {
             onPress={() => remove(place)}
           />
         )}
-        <ActionButton label={common.save} emphasis="filled" testID="save-place" onPress={save} style={GROW} />
+        {/* It stores once, and a press right after a mended field must count. */}
+        <ActionButton
+          label={common.save}
+          emphasis="filled"
+          testID="save-place"
+          isRepeatable
+          onPress={save}
+          style={GROW}
+        />
       </BottomBar>
     </>
   );
