@@ -112,7 +112,7 @@ test('a covered list stays short, and comes back live and where it was scrolled 
   page,
 }) => {
   const places = Array.from({ length: 1000 }, (_, i) => place(`Row ${i}`, offset(LOUVRE, 0, 1000)));
-  const row = app.id('place-row').filter({ has: page.getByText('Row 40', { exact: true }) });
+  const row = app.id('place-row').filter({ has: page.getByText('Row 44', { exact: true }) });
   await app.open('/settings', { places });
   await app.press('Back');
   await app.fix(LOUVRE);
