@@ -8,6 +8,7 @@ const project = (platform) => {
     displayName: platform,
     testMatch: [`<rootDir>/tests/phone/*.test.ts`],
     setupFiles: ['fakeDevice', 'fakeFiles'].map((name) => `<rootDir>/tests/phone/support/${name}.ts`),
+    setupFilesAfterEnv: ['<rootDir>/tests/phone/support/failOnWarnings.ts'],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
       '^@assets/(.*)$': '<rootDir>/assets/$1',
