@@ -4,9 +4,11 @@ import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Line, Path, Text } from 'react-native-svg';
 
 import { usePalette, useSetting } from '@/hooks/usePreferences';
-import { useIsOverLimit, useSpeedText } from '@/hooks/useSpeedText';
+import { useIsOverLimit } from '@/hooks/useSpeedText';
+import { usePositionStore } from '@/stores/position';
 import { useSettingsStore } from '@/stores/settings';
 import { SVG_FONT } from '@/theme/font';
+import { shownSpeed } from '@/utils/format/speed';
 import { RADIANS } from '@/utils/geo/sphere';
 import { DIAL_STEPS, dialTop } from '@/utils/speed/dialScale';
 import { shownLimit } from '@/utils/speed/warning';
@@ -29,6 +31,13 @@ function arcFrom(share: number): string {
   return `M${start.x} ${start.y}A${RADIUS} ${RADIUS} 0 ${Number((1 - share) * SWEEP_DEG > 180)} 1 ${end.x} ${end.y}`;
 }
 
+/** In the dial's unit. An unknown speed draws nothing, as 0 does. */
+function useShownSpeed(which: 'speedMps' | 'maxMps'): number {
+  const unit = useSetting('unit');
+  const mode = useSetting('travelMode');
+  return usePositionStore((state) => shownSpeed(state.reading[which] ?? 0, unit, mode));
+}
+
 const STROKE = { fill: 'none', strokeWidth: THICKNESS, strokeLinecap: 'round' } as const;
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
@@ -36,7 +45,7 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 function SpeedArc({ top, size }: { top: number; size: number }): ReactElement {
   const palette = usePalette();
   const isOver = useIsOverLimit();
-  const share = (Number(useSpeedText('speedMps')) || 0) / top;
+  const share = useShownSpeed('speedMps') / top;
   const [{ value: shown, moveTo }] = useState(() => createEasedValue(share));
   const lastShare = useRef(share);
   useEffect(() => {
@@ -60,7 +69,7 @@ function SpeedArc({ top, size }: { top: number; size: number }): ReactElement {
 
 export function DialFace({ size }: { size: number }): ReactElement {
   const palette = usePalette();
-  const maximum = Number(useSpeedText('maxMps'));
+  const maximum = useShownSpeed('maxMps');
   const limit = useSettingsStore((state) => shownLimit(state.value));
   const top = dialTop(maximum, useSetting('unit'), useSetting('travelMode'));
   const [inner, outer] = [spot(maximum / top, RADIUS - 3.6), spot(maximum / top, RADIUS + 3.6)];
