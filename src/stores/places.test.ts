@@ -162,6 +162,10 @@ test.each([
   expect(storage.data(KEY)).toHaveLength(count - 1 + added);
   expect(storage.data(KEY).length).toBeLessThanOrEqual(2000);
   expect(Buffer.byteLength(storage.items.get(KEY))).toBeLessThan(1_801_000);
+  const used = storage
+    .data(KEY)
+    .map((each) => ({ ...each, showOnMain: false, lastVisitedAt: each.createdAt }));
+  expect((await launch(createFakeStorage(), { isSecondTab: true })).addPlaces(used)).toBe(true);
   app.removePlace('p0');
   expect(app.addPlace(given('Fits again'))).toBe(true);
 });

@@ -12,7 +12,7 @@ export const [usePlacesStore, placesJournal] = createStoredStore(PLACES_KEY, pla
 
 const nowIso = (): string => new Date().toISOString();
 
-export function newPlaceId(): string {
+function newPlaceId(): string {
   return `${Date.now().toString(36)}-${Math.random().toString(36).slice(2, 10)}`;
 }
 

@@ -1,4 +1,5 @@
 /** Connects the stores to the device and to each other. */
+import { removeStaleExport } from '@/services/files';
 import { watchForeground } from '@/services/foreground';
 import type { Unsubscribe } from '@/types/position';
 import { enterBackground, enterForeground } from '@/utils/speed/trip';
@@ -19,6 +20,7 @@ import { setTracking } from './tracker';
 import { startWidgetFeed } from './widgetFeed';
 
 export function startUp(): Unsubscribe {
+  removeStaleExport();
   const stops = [
     usePlacesStore.subscribe(({ value }, old) => {
       if (value === old.value) return;

@@ -1,14 +1,17 @@
 import axe from 'axe-core';
 
-import { AWKWARD_NAME, EIFFEL, LOUVRE, offset, place } from '../support/samples';
+import { chooseFile, gpx, wpt } from '../support/gpx';
+import { AWKWARD_NAME, EIFFEL, LOUVRE, offset, place, plannedDrive, scatter } from '../support/samples';
 import { expect, overflowing, test } from './support';
 
 const places = [
   place(AWKWARD_NAME, EIFFEL, { id: 'p', note: 'x'.repeat(200), address: '1 Long Street, Paris, France' }),
   place('W'.repeat(40), { lat: -45, lon: -170 }),
-  place('Parked car', offset(LOUVRE, 240), { isCar: true, category: 'car' }),
+  place('Parked car', offset(LOUVRE, 240), { isCar: true, category: 'car', note: 'Level 4' }),
+  place('Green 1', offset(LOUVRE, -300), { category: 'golf' }),
+  ...scatter(10).map((each) => ({ ...each, manualOrder: 1 })),
 ];
-const settings = { destinationId: 'p', mainSort: 'manual' };
+const saved = { places, ...plannedDrive('p'), settings: { destinationId: 'p', mainSort: 'manual' } };
 const ROUTES = [
   '/',
   '/speedometer',
@@ -24,13 +27,16 @@ const ROUTES = [
   '/about',
   '/nowhere',
 ];
-/** A route, and the button there that opens a dialog. */
+const IMPORT = 'import a file';
+/** A route, and the button there that opens a dialog, in either language. */
 const DIALOGS = [
-  ['/', 'Park here'],
-  ['/speedometer', 'Warn at'],
-  ['/speedometer', 'Mirror'],
+  ['/', /^(Park here|駐車)$/],
+  ['/', /^(Arrive by and range|到着期限と航続距離)$/],
+  ['/speedometer', /^(Warn at|速度警告)$/],
+  ['/speedometer', /^(Mirror|反転)$/],
   ['/speedometer', /^Bob/],
   ['/map', /^Parked car/],
+  ['/settings', IMPORT],
   ['/about', '@expo/vector-icons'],
 ];
 
@@ -56,12 +62,14 @@ function smallTargets(page) {
 /** Runs the check on each screen, with a live position. Gives what it found, by screen. */
 async function onEachScreen({ app, page }, screens, check) {
   const found = {};
-  await app.open('/', { places, settings });
+  await app.open('/', saved);
   for (const [path, button] of screens) {
     await page.goto(path);
     await page.getByRole('heading').filter({ visible: true }).first().waitFor();
     await app.fix(LOUVRE, { speed: 20, heading: 0 });
-    if (button) await app.press(button);
+    if (button === IMPORT)
+      await chooseFile(page, gpx(wpt(48, 2, `<name>${'W'.repeat(50)}</name>`) + wpt(0, 0) + '<rte/>'));
+    else if (button) await app.press(button);
     await page.waitForTimeout(400);
     const findings = await check(page);
     if (findings.length > 0) found[`${path} ${button ?? ''}`] = findings;
@@ -71,11 +79,17 @@ async function onEachScreen({ app, page }, screens, check) {
 
 const PAGES = ROUTES.map((path) => [path]);
 
-for (const colorScheme of ['light', 'dark'] as const) {
-  test(`no serious axe finding, ${colorScheme}`, async ({ app, page }) => {
-    test.slow();
-    await page.emulateMedia({ colorScheme });
-    expect(await onEachScreen({ app, page }, [...PAGES, ...DIALOGS], seriousFindings)).toEqual({});
+for (const [colorScheme, locale] of [
+  ['light', 'en-GB'],
+  ['dark', 'ja-JP'],
+] as const) {
+  test.describe(() => {
+    test.use({ colorScheme, locale });
+
+    test(`no serious axe finding: ${colorScheme}, ${locale}`, async ({ app, page }) => {
+      test.slow();
+      expect(await onEachScreen({ app, page }, [...PAGES, ...DIALOGS], seriousFindings)).toEqual({});
+    });
   });
 }
 
@@ -93,9 +107,8 @@ for (const [locale, textScale] of [
     }) => {
       test.slow();
       await app.setTextScale(textScale);
-      const screens = locale === 'en-US' ? [...PAGES, ...DIALOGS] : PAGES;
       const check = async () => [...(await overflowing(page)), ...(await smallTargets(page))];
-      expect(await onEachScreen({ app, page }, screens, check)).toEqual({});
+      expect(await onEachScreen({ app, page }, [...PAGES, ...DIALOGS], check)).toEqual({});
     });
   });
 }

@@ -16,7 +16,6 @@ import { formatClock } from '@/utils/format/time';
 import { BigDistance } from '../places/BigDistance';
 import { GpsBadge } from '../position/GpsBadge';
 import { NorthUpNote } from '../position/NorthUpNote';
-import { SignalHint } from '../position/SignalHint';
 import { Arrow } from '../position/RotatingView';
 import { StatTile } from '../ui/StatTile';
 import { Label } from '../ui/Label';
@@ -49,7 +48,6 @@ export function DetailMetrics({ place }: { place: Place }): ReactElement {
         <BigDistance place={place} />
         {metrics.hasArrow && <Arrow target={place} size={64} isDimmed={isDimmed} />}
       </View>
-      <SignalHint />
       {metrics.parked && <Label tone="second">{`${metrics.parked} · ${parkedAt}`}</Label>}
       <WrapRow>
         <StatTile

@@ -13,6 +13,7 @@ import type { Place } from '@/types/place';
 import { formatPoint } from '@/utils/format/coordinates';
 
 import { AccessNotice } from '../position/AccessNotice';
+import { SignalHint } from '../position/SignalHint';
 import { ActionButton } from '../ui/ActionButton';
 import { BottomBar, ScrollColumn } from '../ui/ScrollColumn';
 import { WrapRow, GROW } from '../ui/Panel';
@@ -91,6 +92,7 @@ export function PlaceDetail({ place }: { place: Place }): ReactElement {
           onShare={share}
         />
       </ScrollColumn>
+      <SignalHint />
       <BottomBar>
         <ActionButton
           label={detail.navigate}

@@ -1,10 +1,10 @@
 /** The rows that import and export places, and the way to undo an import. */
-import { type ReactElement, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useGpxImport } from '@/hooks/useGpxImport';
 import { useStrings } from '@/hooks/usePreferences';
-import { removeStaleExport, shareFile } from '@/services/files';
+import { shareFile } from '@/services/files';
 import { undoImport, useLastImportStore } from '@/stores/lastImport';
 import { usePlacesStore } from '@/stores/places';
 import { ask } from '@/stores/question';
@@ -36,7 +36,6 @@ function LastImport(): ReactElement | null {
 export function TransferRows(): ReactElement {
   const { transfer, common } = useStrings();
   const { step, start, confirm, close } = useGpxImport();
-  useEffect(removeStaleExport, []);
   const tell = (title: string, body: string): void => void ask({ title, body, confirm: common.ok });
 
   // While the list is unread, an import could not see what is saved already, and an export would miss it.
@@ -56,13 +55,9 @@ export function TransferRows(): ReactElement {
 
   return (
     <>
-      <View testID="import-file">
-        <LinkRow label={transfer.import} icon="download-outline" onPress={importFile} />
-      </View>
+      <LinkRow testID="import-file" label={transfer.import} icon="download-outline" onPress={importFile} />
       <LastImport />
-      <View testID="export-file">
-        <LinkRow label={transfer.export} icon="share-outline" onPress={exportFile} />
-      </View>
+      <LinkRow testID="export-file" label={transfer.export} icon="share-outline" onPress={exportFile} />
       {step && <ImportDialog step={step} onConfirm={confirm} onClose={close} />}
     </>
   );

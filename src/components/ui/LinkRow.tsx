@@ -12,11 +12,12 @@ interface LinkRowProps {
   label: string;
   icon: IconName;
   onPress: () => void;
+  testID?: string;
 }
 
-export function LinkRow({ label, icon, onPress }: LinkRowProps): ReactElement {
+export function LinkRow({ label, icon, ...touch }: LinkRowProps): ReactElement {
   return (
-    <Touchable aria-label={label} onPress={onPress} style={[usePanelStyle(), styles.row]}>
+    <Touchable aria-label={label} {...touch} style={[usePanelStyle(), styles.row]}>
       <Icon name={icon} tone="accent" />
       <Label weight="500" style={styles.label}>
         {label}

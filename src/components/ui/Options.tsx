@@ -21,20 +21,22 @@ interface OptionsProps<Value extends string> {
   /** The width that the longest name needs at the normal text size. */
   minWidth?: number;
   isTabs?: boolean;
+  /** Small tiles in one line, each as wide as a thumb. */
+  isCompact?: boolean;
 }
 
 /** What an icon beside the name adds to an option's width. */
 const ICON_ROOM = 28;
 
 export function Options<Value extends string>(props: OptionsProps<Value>): ReactElement {
-  const { label, values, names, chosen, onChoose, icons, testIDs, minWidth = 60, isTabs } = props;
+  const { label, values, names, chosen, onChoose, icons, testIDs, minWidth = 60, isTabs, isCompact } = props;
   const palette = usePalette();
   const { column, textScale } = useLayout();
   // Small text gains no room, since icons and padding do not shrink with it.
   const width = column * Math.min(1, textScale) - 2 * space.md;
   // Only counts that fill each line, so that the widths stay equal.
   const columns = [4, 3, 2].find((count) => values.length % count === 0 && count * minWidth <= width) ?? 1;
-  const isStacked = width / columns < minWidth + ICON_ROOM;
+  const isStacked = isCompact || width / columns < minWidth + ICON_ROOM;
 
   return (
     <View role={isTabs ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.group}>
@@ -53,15 +55,21 @@ export function Options<Value extends string>(props: OptionsProps<Value>): React
             style={[
               styles.option,
               isStacked && styles.stacked,
+              isCompact ? styles.compact : { flexBasis: `${100 / columns - 4}%` },
               {
-                flexBasis: `${100 / columns - 4}%`,
                 backgroundColor: isChosen ? palette.tint : palette.raised,
                 borderColor: isChosen ? palette.accent : palette.raised,
               },
             ]}
           >
             {icons && <Icon name={icons[value]} size={18} tone={tone} />}
-            <Label size="sm" weight="600" tone={tone} isCentred style={styles.name}>
+            <Label
+              size={isCompact ? 'xs' : 'sm'}
+              weight={isCompact ? '400' : '600'}
+              tone={tone}
+              isCentred
+              style={styles.name}
+            >
               {names[value]}
             </Label>
           </Touchable>
@@ -84,5 +92,6 @@ const styles = StyleSheet.create({
     borderRadius: corner.md,
   },
   stacked: { flexDirection: 'column' },
+  compact: { minHeight: 56 },
   name: { flexShrink: 1 },
 });

@@ -24,6 +24,10 @@ export const helpStrings = {
         'The app shows -- rather than a number it cannot trust: in a tunnel, before the first fix, or when the phone does not know its speed. Dimmed figures come from an old or approximate position. ≥ before a distance means that the app was in the background for part of the way.',
       ],
       [
+        'Adding a place from a link',
+        'Paste coordinates, a Google, Apple or OpenStreetMap link, or a full plus code into either coordinate field. For a short link, open it and copy the coordinates.',
+      ],
+      [
         'Finding your car',
         'Tap Park here as you leave the car, and Find car on the way back. In a garage the app offers your last position and says how old it is. A note such as the level shows on the car’s row.',
       ],

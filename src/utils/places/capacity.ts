@@ -18,7 +18,9 @@ function totalOf(measure: (place: Place) => number): (places: readonly Place[]) 
     }, 0);
 }
 
-const storedBytes = totalOf((place) => bytesIn(place) + 1);
+/** Flags and visits do not count, so a list that fitted once still fits when it is carried to a new phone. */
+const UNUSED = { showOnMain: true, showOnWidget: true, visitCount: 0, lastVisitedAt: null };
+const storedBytes = totalOf((place) => bytesIn({ ...place, ...UNUSED }) + 1);
 const textBytes = totalOf(({ name, note, address }) => bytesIn([name, note ?? '', address ?? '']));
 const countOf = (places: readonly Place[]): number =>
   places.length - Number(places.some(({ isCar }) => isCar));
