@@ -19,9 +19,11 @@ function watchColorScheme(onChange: () => void): () => void {
 
 export function useColorMode(): 'light' | 'dark' {
   const appearance = useSetting('appearance');
-  // In a browser, `useColorScheme` misses a change that comes while its page is covered.
-  const system =
-    useSyncExternalStore(watchColorScheme, Appearance.getColorScheme) === 'dark' ? 'dark' : 'light';
+  // In a browser, `useColorScheme` misses a change that comes while its page is covered. So does a snapshot
+  // function that is the same on each render, since React then skips its check when the page returns.
+  const system = useSyncExternalStore(watchColorScheme, () =>
+    Appearance.getColorScheme() === 'dark' ? 'dark' : 'light',
+  );
   return appearance === 'system' ? system : appearance;
 }
 

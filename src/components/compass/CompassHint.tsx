@@ -9,7 +9,7 @@ import { Notice } from '../ui/Notice';
 
 export function CompassHint(): ReactElement | null {
   const { compass } = useStrings();
-  const { source, sensorProblem, isMagnetic, needsCalibration } = useFacingStore();
+  const { source, sensorProblem, isMagnetic, needsCalibration } = useFacingStore((state) => state);
   const hints = {
     course: compass.course,
     heading: isMagnetic ? compass.magnetic : compass.flat,

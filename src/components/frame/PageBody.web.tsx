@@ -1,4 +1,7 @@
-/** A browser gives a covered page no size, so a list in it would find room for all its rows. This pauses it. */
+/**
+ * A browser gives a covered page no size, so a list in it would find room for all its rows. This pauses it.
+ * On its return React rereads a store only through a selector written inline, so pages always pass one.
+ */
 import { useIsFocused } from 'expo-router';
 import { Activity, type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 
