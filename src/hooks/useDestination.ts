@@ -8,7 +8,7 @@ import { usePositionStore } from '@/stores/position';
 import { useRangeStore } from '@/stores/range';
 import type { Place } from '@/types/place';
 import { judgeDeadline, type Punctuality } from '@/utils/arrival/deadline';
-import { hasRange, isUnconfirmed } from '@/utils/arrival/range';
+import { hasRange } from '@/utils/arrival/range';
 import { formatRange } from '@/utils/format/distance';
 import { UNKNOWN } from '@/utils/format/speed';
 import { arrivalMs, formatClock, formatDuration } from '@/utils/format/time';
@@ -53,12 +53,14 @@ export function useForecastText(place: Place): ForecastText {
       };
       if (!deadline) return { ...times, verdict: null, deadline: null, leave: null };
 
-      const by = clock(deadline.timeMs);
+      // A line must not break between a time and its AM or PM.
+      const unbroken = (timeMs: number): string => clock(timeMs).replace(/ (?=[AP]M)/, '\u00a0');
+      const by = unbroken(deadline.timeMs);
       if (!forecast || signal === 'old' || signal === 'approximate') {
         return { ...times, verdict: 'unknown', deadline: words.arriveBy(by), leave: null };
       }
       const { verdict, gapS, leaveByMs } = judgeDeadline(deadline, forecast, now);
-      const leave = leaveByMs > now ? words.leaveBy(clock(leaveByMs)) : words.leaveNow;
+      const leave = leaveByMs > now ? words.leaveBy(unbroken(leaveByMs)) : words.leaveNow;
       const text = words.verdicts[verdict](by, formatDuration(gapS, time));
       return { ...times, verdict, deadline: text, leave: isResting ? leave : null };
     }),
@@ -66,14 +68,18 @@ export function useForecastText(place: Place): ForecastText {
 }
 
 /** The range that is left, with `≤` while it is only an upper bound. Null when none applies. */
-export function useRangeText(): { text: string; isUnconfirmed: boolean } | null {
+export function useRangeText(): { amount: string; text: string; isUnconfirmed: boolean } | null {
   const unit = useSetting('unit');
   const applies = hasRange(useSetting('travelMode'));
   return useRangeStore(
     useShallow(({ range }) => {
       if (!range || !applies) return null;
       const amount = formatRange(range.leftM, unit);
-      return { text: isUnconfirmed(range) ? `≤ ${amount}` : amount, isUnconfirmed: isUnconfirmed(range) };
+      return {
+        text: range.isUnconfirmed ? `≤ ${amount}` : amount,
+        amount,
+        isUnconfirmed: range.isUnconfirmed,
+      };
     }),
   );
 }

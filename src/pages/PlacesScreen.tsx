@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { DestinationCard } from '@/components/destination/DestinationCard';
-import { RangeCheck } from '@/components/destination/RangeCheck';
+import { useDestinationDialogs } from '@/components/destination/useDestinationDialogs';
 import { Screen } from '@/components/frame/Screen';
 import { ParkBar } from '@/components/places/ParkBar';
 import { PlaceList } from '@/components/places/PlaceList';
@@ -44,16 +44,18 @@ export function PlacesScreen(): ReactElement {
     <IconOnlyButton key={icon} icon={icon} label={label} onPress={() => router.navigate(href)} />
   ));
   const destination = useDestination();
+  const [dialog, openDialog] = useDestinationDialogs(destination);
   // With large text or a short screen, what is fixed would leave no room for rows, so it scrolls with them.
   const isStripInList = !isWide && textScale > 1.3;
   const isCardInList = isStripInList || (!isWide && height < FIXED_CARD_FROM);
   const card = destination && (
-    <DestinationCard place={destination} isFilling={isWide && height < FIXED_CARD_FROM} />
+    <DestinationCard place={destination} onOpen={openDialog} isFilling={isWide && height < FIXED_CARD_FROM} />
   );
 
   return (
     <Screen title={strings.list.title} toolbar={toolbar}>
       <AwakeWhileMoving />
+      {dialog}
       <View style={[styles.fill, isWide && styles.columns]}>
         {isWide && (
           <View style={styles.fill}>
@@ -75,7 +77,6 @@ export function PlacesScreen(): ReactElement {
               <>
                 {isStripInList ? <SpeedStrip>{card}</SpeedStrip> : isCardInList && card}
                 <AccessNotice />
-                <RangeCheck />
               </>
             }
           />

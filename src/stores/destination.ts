@@ -3,11 +3,11 @@ import { create } from 'zustand';
 
 import type { Place } from '@/types/place';
 import type { Unsubscribe } from '@/types/position';
-import { ARRIVED_M, isAtRest } from '@/utils/arrival/approach';
+import { isAtRest } from '@/utils/arrival/approach';
 import { advanceDeadline } from '@/utils/arrival/deadline';
 import { advanceForecast, type Forecast, type Forecaster, roadForecast } from '@/utils/arrival/forecast';
 import { distanceM } from '@/utils/geo/sphere';
-import { freshRoad, modeFor } from '@/utils/places/eta';
+import { freshRoad, isOnFoot, modeFor } from '@/utils/places/eta';
 
 import { arrivalsJournal, journeyJournal, pruneArrivals, useArrivalsStore, useJourneyStore } from './journey';
 import { findPlace, usePlacesStore } from './places';
@@ -23,6 +23,8 @@ export interface DestinationState {
   isResting: boolean;
 }
 
+/** On foot, standing this long is a rest. A vehicle may be at a red light, so there it takes a break. */
+const STANDING_MS = 10_000;
 const NO_FORECAST = { forecaster: null, forecast: null, isResting: false };
 
 export const useDestinationStore = create<DestinationState>(() => ({ place: undefined, ...NO_FORECAST }));
@@ -35,8 +37,8 @@ function trustedDistanceM(place: Place): number | null {
 
 /** Null turns it off. */
 export function setDeadline(place: Place, timeMs: number | null): void {
-  const hasLeft = (trustedDistanceM(place) ?? 0) >= ARRIVED_M;
-  journeyJournal.commit({ deadline: timeMs === null ? null : { placeId: place.id, timeMs, hasLeft } });
+  journeyJournal.commit({ deadline: timeMs === null ? null : { placeId: place.id, timeMs, hasLeft: false } });
+  updateDeadline(place);
 }
 
 function updateDeadline(place: Place | undefined): void {
@@ -50,7 +52,7 @@ function updateDeadline(place: Place | undefined): void {
 
 function updateForecast(): void {
   const { place, forecaster, forecast } = useDestinationStore.getState();
-  const { origin, now, reading } = usePositionStore.getState();
+  const { origin, now, movedAtMs } = usePositionStore.getState();
   updateDeadline(place);
   if (!place || !origin) return forecast ? useDestinationStore.setState(NO_FORECAST) : undefined;
 
@@ -64,7 +66,7 @@ function updateForecast(): void {
   useDestinationStore.setState({
     forecaster: state,
     forecast: road ? roadForecast(road.durationSec) : state.forecast,
-    isResting: !reading.speedMps && isAtRest(state.approach, now),
+    isResting: now - movedAtMs > STANDING_MS && (isOnFoot(goal.mode) || isAtRest(state.approach, now)),
   });
   if (arrival) arrivalsJournal.commit({ kind: 'add', arrival });
 }

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 
 import type { Range } from '@/types/journey';
 import type { Fix, Unsubscribe } from '@/types/position';
-import { advanceRange, hasLapsed } from '@/utils/arrival/range';
+import { advanceRange, hasLapsed, newRange } from '@/utils/arrival/range';
 import { isCoarse } from '@/utils/speed/limits';
 import { addTotals, type Totals } from '@/utils/speed/totals';
 
@@ -12,7 +12,7 @@ import { journeyJournal, useJourneyStore } from './journey';
 import { usePositionStore } from './position';
 import { useSettingsStore } from './settings';
 
-const SAVE_EVERY_MS = 60_000;
+const SAVE_EVERY_M = 1000;
 
 interface RangeState {
   range: Range | null;
@@ -31,8 +31,8 @@ function save(): void {
 
 /** Null turns it off. Setting it also confirms it. */
 export function setRange(leftM: number | null): void {
-  const range = leftM === null ? null : { leftM, setAtMs: Date.now(), unseenS: 0, countedTo: null };
-  journeyJournal.commit({ range });
+  const { origin } = usePositionStore.getState();
+  journeyJournal.commit({ range: leftM === null ? null : newRange(leftM, origin, Date.now()) });
 }
 
 function countDown(): void {
@@ -51,9 +51,7 @@ function countDown(): void {
   const { total } = trip.odometer;
   const next = advanceRange(range, fix, counted && addTotals(total, counted, -1), settings.value.travelMode);
   useRangeStore.setState({ range: next, origin: fix, counted: total });
-  const saved = useJourneyStore.getState().value.range;
-  const isDue = saved?.countedTo && Math.abs(fix.timeMs - saved.countedTo.timeMs) >= SAVE_EVERY_MS;
-  if (!saved?.countedTo || (isDue && saved.leftM !== next.leftM)) save();
+  if ((useJourneyStore.getState().value.range?.leftM ?? 0) - next.leftM >= SAVE_EVERY_M) save();
 }
 
 export function startRange(): Unsubscribe {

@@ -37,6 +37,8 @@ const RangeSchema = v.object({
   setAtMs: Amount,
   /** The time in which the app has seen no position since then. */
   unseenS: Amount,
+  /** The vehicle may have gone further than was counted, so `leftM` is only an upper bound. */
+  isUnconfirmed: v.optional(v.boolean(), false),
   /** The last position up to which the way is counted. */
   countedTo: v.nullable(v.object({ lat: Latitude, lon: Longitude, timeMs: Amount })),
 });

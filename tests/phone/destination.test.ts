@@ -91,7 +91,7 @@ describe('arrive by', () => {
 
   test.each([
     [25, '8 min late for 14:30\nLeave now'],
-    [35, 'Close for 14:40\nLeave now'],
+    [35, '14:40 will be close\nLeave now'],
     [600, '9 h 27 min early for Thu 00:05\nLeave by 23:25'],
   ])('in %s min, of a walk of 33, reads %j', async (minutes, text) => {
     const app = await open('/', { ...walkTo, raw: deadlineIn(minutes) });
@@ -123,6 +123,25 @@ describe('arrive by', () => {
       [],
       null,
     ]);
+  });
+
+  test('outlasts jitter at the edge of arriving, and a turn of the phone in its dialog', async () => {
+    const app = await open('/', walkTo);
+    await app.fix(offset(LOUVRE, 2422));
+    await app.press('Arrive by and range');
+    await app.press('Set a time');
+    await app.resize(844, 390);
+    await app.tap('dialog-confirm');
+    await app.fix(offset(LOUVRE, 2426));
+    expect(app.text('destination-verdict')).toMatch(/14:10/);
+  });
+
+  test('is not ended unasked by a look at another place’s compass', async () => {
+    const app = await open('/place/inn', { ...walkTo, raw: deadlineIn(55) });
+    await app.press('Compass');
+    await app.tap('dialog-cancel');
+    await app.press('Back');
+    expect(app.text('destination-verdict')).toBe('Arrive by 15:00');
   });
 
   test('set beside the car, it serves as a parking meter', async () => {
@@ -175,6 +194,7 @@ describe('range', () => {
     expect(app.text('speed-range')).toMatch(/Range 140 km$/);
     await app.setAppState('background');
     app = await restart('/speedometer');
+    await app.wait(300_000);
     await app.fix(offset(LOUVRE, 14_500));
     expect(app.text('speed-range')).toMatch(/Range 127 km$/);
   });
@@ -189,8 +209,36 @@ describe('range', () => {
     expect(app.text('destination-range')).toBe('Range ≤ 174 km');
     await plan(app, 'Set a time');
     expect(app.text('destination-range')).toBe('Range ≤ 174 km');
-    await app.press('Confirm');
-    expect([app.text('destination-range'), app.texts('range-check')]).toEqual(['In range', []]);
+    await app.press('Confirm 174 km on the gauge');
+    expect([app.text('destination-range'), app.texts('range-confirm')]).toEqual(['In range', []]);
+  });
+
+  test('set in a garage, it counts the way from the last position', async () => {
+    const app = await open('/speedometer', { position: snapshotAt(LOUVRE, NOW - 600_000) });
+    await app.tap('speed-range');
+    await app.press('Set the range');
+    await app.tap('dialog-confirm');
+    await app.setAppState('background');
+    await app.wait(14 * 60_000);
+    await app.setAppState('active');
+    await app.fix(offset(LOUVRE, 20_000));
+    expect(app.text('speed-range')).toBe('Range 74 km');
+  });
+
+  test('a drive with the mode left on Walk makes it an upper bound', async () => {
+    const app = await open('/', { ...driveTo('a'), settings: { destinationId: 'a', travelMode: 'walk' } });
+    await travel(app, 0, 500, 25);
+    await app.press('Car', 'radio');
+    expect(app.text('destination-range')).toBe('Range ≤ 100 km');
+  });
+
+  test('a kill just after a tunnel does not give the tunnel back', async () => {
+    let app = await open('/speedometer', { raw: rangeOf(100_000) });
+    await travel(app, 0, 250, 25);
+    await app.wait(390_000);
+    await travel(app, 10_250, 10_500, 25);
+    app = await restart('/speedometer');
+    expect(app.text('speed-range')).toBe('Range 89 km');
   });
 
   test('gives no verdict from an old position, and lapses after a day', async () => {

@@ -1,5 +1,5 @@
 /** The destination: how far, which way, when, and whether that is in time and in range. */
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { useForecastText, useRangeText } from '@/hooks/useDestination';
@@ -10,7 +10,6 @@ import { corner, space, TOUCH } from '@/theme/metrics';
 import type { Place } from '@/types/place';
 import { UNKNOWN } from '@/utils/format/speed';
 
-import { DestinationPicker } from '../places/DestinationPicker';
 import { Direction } from '../places/Direction';
 import { placeSentence } from '../places/placeSentence';
 import { IconOnlyButton } from '../ui/ActionButton';
@@ -19,7 +18,8 @@ import { Label } from '../ui/Label';
 import { Panel } from '../ui/Panel';
 import { Quantity } from '../ui/Quantity';
 import { Touchable } from '../ui/Touchable';
-import { PlanDialog } from './PlanDialog';
+import { ConfirmRangeButton } from './ConfirmRangeButton';
+import type { OpenDialog } from './useDestinationDialogs';
 import { Verdict } from './Verdict';
 
 /** The column widths from which the two large values have room for a larger size. */
@@ -30,13 +30,10 @@ interface DestinationCardProps {
   place: Place;
   /** It takes the height that its column has to spare. */
   isFilling?: boolean;
+  onOpen: OpenDialog;
 }
 
-function CardFace({
-  place,
-  isFilling,
-  onPress,
-}: DestinationCardProps & { onPress: () => void }): ReactElement {
+function CardFace({ place, isFilling, onOpen }: DestinationCardProps): ReactElement {
   const strings = useStrings();
   const { destination, range: rangeWords } = strings;
   const { column } = useLayout();
@@ -68,7 +65,7 @@ function CardFace({
       // Voice control in a browser needs the name to be the visible text.
       aria-label={Platform.OS === 'web' ? undefined : sentence}
       accessibilityHint={destination.change}
-      onPress={onPress}
+      onPress={() => onOpen('picker')}
       style={styles.face}
     >
       <View style={styles.title}>
@@ -134,23 +131,20 @@ function CardFace({
   );
 }
 
-export function DestinationCard({ place, isFilling }: DestinationCardProps): ReactElement {
+export function DestinationCard({ place, isFilling, onOpen }: DestinationCardProps): ReactElement {
   const { destination } = useStrings();
   const borderColor = usePalette().accent;
-  const [open, setOpen] = useState<'picker' | 'plan' | null>(null);
-  const close = (): void => setOpen(null);
   return (
     <Panel testID="destination-card" style={[styles.card, isFilling && styles.filling, { borderColor }]}>
-      <CardFace place={place} isFilling={isFilling} onPress={() => setOpen('picker')} />
+      <CardFace place={place} isFilling={isFilling} onOpen={onOpen} />
       <IconOnlyButton
         label={destination.plan}
         icon="options-outline"
         testID="destination-plan"
-        onPress={() => setOpen('plan')}
+        onPress={() => onOpen('plan')}
         style={styles.corner}
       />
-      {open === 'picker' && <DestinationPicker onClose={close} />}
-      {open === 'plan' && <PlanDialog place={place} onClose={close} />}
+      {!place.isCar && <ConfirmRangeButton style={styles.confirm} />}
     </Panel>
   );
 }
@@ -159,6 +153,7 @@ const styles = StyleSheet.create({
   card: { padding: 0, borderRadius: corner.lg },
   filling: { flexGrow: 1 },
   face: { flexGrow: 1, justifyContent: 'space-between', gap: space.xs, padding: space.inset },
+  confirm: { margin: space.sm, marginTop: 0 },
   corner: { position: 'absolute', top: 0, right: 0 },
   title: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingRight: TOUCH - space.inset },
   name: { flex: 1 },

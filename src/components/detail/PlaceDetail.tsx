@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useSetting, useStrings } from '@/hooks/usePreferences';
 import { copyText } from '@/services/clipboard';
 import { openNavigation, sharePlace } from '@/services/handoff';
+import { useJourneyStore } from '@/stores/journey';
 import { countVisit, findPlace } from '@/stores/places';
 import { ask } from '@/stores/question';
 import { changeSettings } from '@/stores/settings';
@@ -25,7 +26,7 @@ import { VisitButton } from './VisitButton';
 const APP_SWITCH_MS = 1500;
 
 export function PlaceDetail({ place }: { place: Place }): ReactElement {
-  const { detail, compass, common } = useStrings();
+  const { detail, compass, common, destination } = useStrings();
   const [isCopied, setCopied] = useState(false);
   const isNavigating = useRef(false);
   const { id } = place;
@@ -57,7 +58,10 @@ export function PlaceDetail({ place }: { place: Place }): ReactElement {
     if (unshared) await offerCopy(detail.noShareSheet, unshared);
   }
 
-  function pointAtPlace(): void {
+  async function pointAtPlace(): Promise<void> {
+    const endsDeadline = !isDestination && useJourneyStore.getState().value.deadline !== null;
+    const question = { title: destination.dropTitle, body: destination.dropBody, confirm: destination.drop };
+    if (endsDeadline && !(await ask({ ...question, cancel: common.cancel }))) return;
     changeSettings({ destinationId: id });
     router.navigate('/compass');
   }

@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
   },
   order: { justifyContent: 'center', flexShrink: 1, minWidth: 120 },
   name: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  search: { flexGrow: 1, flexBasis: 140, marginBottom: space.xs },
+  search: { flexGrow: 1, flexBasis: 140, marginVertical: space.xs },
 });

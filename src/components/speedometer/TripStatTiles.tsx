@@ -1,6 +1,5 @@
 /** The session's four statistics, and the time in the background that makes the distance a lower bound. */
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useSetting, useStrings } from '@/hooks/usePreferences';
@@ -27,7 +26,7 @@ export function TripStatTiles({ digits }: { digits?: 'big' | 'huge' }): ReactEle
   const speedTile = { unit: SPEED_LABEL[unit], digits };
   return (
     <>
-      <WrapRow style={styles.tiles}>
+      <WrapRow>
         <StatTile testID="speed-max" title={speed.max} value={useSpeedText('maxMps')} {...speedTile} />
         <StatTile
           testID="speed-average"
@@ -52,7 +51,3 @@ export function TripStatTiles({ digits }: { digits?: 'big' | 'huge' }): ReactEle
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  tiles: { flexGrow: 1, alignContent: 'stretch' },
-});

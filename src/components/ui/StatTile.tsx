@@ -23,7 +23,7 @@ export function StatTile({ title, value, unit, isDimmed, digits, testID }: StatT
   const flexBasis = useLayout().column < 220 ? '100%' : '40%';
   const tone = isDimmed ? 'faint' : 'ink';
   return (
-    <Panel accessible style={[styles.tile, { flexBasis }]}>
+    <Panel accessible style={[styles.tile, digits === 'huge' && styles.roomy, { flexBasis }]}>
       <SectionLabel>{title}</SectionLabel>
       <View style={styles.line}>
         {digits ? (
@@ -45,6 +45,7 @@ export function StatTile({ title, value, unit, isDimmed, digits, testID }: StatT
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, justifyContent: 'center', paddingVertical: space.sm },
+  roomy: { paddingVertical: space.md },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.xs },
   value: { flexShrink: 1 },
 });

@@ -9,7 +9,7 @@ export const helpStrings = {
       ],
       [
         'Will I be on time?',
-        'Choose a destination on its page or under the speedometer. Its card forecasts at your pace, or as on your earlier trips there. The button in its corner sets a time to arrive by. “Close” means that it could go either way. With your car as the destination, this is a parking meter.',
+        'Choose a destination on its page or under the speedometer. Its card forecasts at your pace, or as on your earlier trips there. The button in its corner sets a time to arrive by. When it says that it will be close, it could go either way. With your car as the destination, this is a parking meter.',
       ],
       [
         'Will I get there before refuelling?',

@@ -21,6 +21,9 @@ export const destinationStrings: typeof english = {
     arriveBy: (clock) => `${clock}までに到着`,
     leaveBy: (clock) => `${clock}までに出発`,
     leaveNow: '今すぐ出発',
+    dropTitle: '目的地を変更しますか？',
+    dropBody: 'コンパスは目的地を指します。変更すると、設定した到着期限は解除されます。',
+    drop: '変更',
     plan: '到着期限と航続距離',
     deadline: '到着期限',
     setDeadline: '時刻を設定',
@@ -38,7 +41,6 @@ export const destinationStrings: typeof english = {
     more: (amount) => `${amount}増やす`,
     verdicts: { in: '航続圏内', tight: '余裕なし', out: '航続圏外' },
     tight: '航続に余裕なし',
-    check: (amount) => `航続 ${amount}。メーターと合っていますか？`,
-    confirm: '確認',
+    confirm: (amount) => `メーターも${amount}なら確定`,
   },
 };

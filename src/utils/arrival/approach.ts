@@ -16,8 +16,8 @@ const BREAK_S = 300;
 const UNSEEN_S = 60;
 /** Each distance at which progress is noted is this share of the one before. */
 const MARK_RATIO = 0.7;
-/** Faster than any train: the position has jumped. */
-const JUMP_MPS = 150;
+/** Faster than this, the user is riding in something else, or the position has jumped. */
+const TOP_MPS: Record<TravelMode, number> = { car: 100, bike: 20, hike: 5, walk: 5 };
 /** A trip that is first seen at this speed has its slow start behind it. */
 const UNDER_WAY_MPS = 15;
 
@@ -75,7 +75,9 @@ export function advanceApproach(approach: Approach, goal: Goal, fix: Fix, previo
   const seconds = secondsBetween(anchor, fix);
   const leftM = distanceM(fix, goal);
   if (leftM >= ARRIVED_M && stepM < Math.max(STEP_M, uncertaintyM(anchor, fix))) return approach;
-  if (stepM > JUMP_MPS * Math.max(1, seconds)) return startApproach(goal, fix);
+  // One short, fast step at a walker's reported speed is the position's noise.
+  const isNoise = stepM < 10 * STEP_M && (fix.speedMps ?? Infinity) < TOP_MPS[goal.mode];
+  if (!isNoise && stepM > TOP_MPS[goal.mode] * Math.max(1, seconds)) return startApproach(goal, fix);
 
   const isWatched = secondsBetween(previous, fix) < UNSEEN_S;
   const wayM = isWatched ? stepM : stepM * DETOUR[goal.mode];

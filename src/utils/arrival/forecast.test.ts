@@ -60,11 +60,19 @@ test('a slow trip is forecast at its own pace, stops included', () => {
   expect(Math.abs(trip.forecast().leftS / 1560 - 1)).toBeLessThan(0.15);
 });
 
-test('the arrival time moves at most 5 s in a second', () => {
-  const { arrivalTimes } = startTrip(30_000).go(100, 3).go(200, 30).go(400, 0).go(100, 30);
+test('on one basis, the arrival time moves at most 5 s in a second', () => {
+  const arrivalTimes = startTrip(30_000).go(100, 3).go(200, 30).go(400, 0).go(100, 30).arrivalTimes.slice(40);
   expect(Math.max(...arrivalTimes.slice(1).map((time, i) => Math.abs(time - arrivalTimes[i])))).toBeLessThan(
     5.001,
   );
+});
+
+test('a ride on a tram is no walking pace', () => {
+  const trip = startTrip(100, { goal: { ...HOME, mode: 'walk' } })
+    .go(60, -1.4)
+    .go(300, -10)
+    .go(420, 0);
+  expect(trip.forecast()).toMatchObject({ basis: 'formula', leftS: expect.closeTo(2522, -1) });
 });
 
 test('a long break does not spoil the pace', () => {

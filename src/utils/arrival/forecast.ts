@@ -75,10 +75,11 @@ function predict(
   }
   const [basis, likelyS] =
     asBeforeS === null ? (['pace', atPaceS(metres)] as const) : (['before', asBeforeS] as const);
-  // There is nothing to hold steady before setting off, after time unseen, or on turning away.
+  // There is nothing to hold steady on a new basis, before setting off, after time unseen, or on turning away.
   const hasTurned = previous && approach.marks.length < previous.approach.marks.length;
   const isResumed = previous && approach !== previous.approach && !approach.isWatched;
-  if (!previous || approach.progress.wayM === 0 || hasTurned || isResumed) return toForecast(basis, likelyS);
+  if (previous?.forecast.basis !== basis || approach.progress.wayM === 0 || hasTurned || isResumed)
+    return toForecast(basis, likelyS);
 
   const seconds = Math.abs(now - previous.timeMs) / 1000;
   const steadyS = previous.forecast.leftS - seconds;

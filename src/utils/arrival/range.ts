@@ -1,10 +1,10 @@
 /** The vehicle's range: it counts down with the way driven, and never promises more than is known. */
 import type { Range } from '@/types/journey';
-import type { Fix } from '@/types/position';
+import type { Fix, Point } from '@/types/position';
 import type { TravelMode } from '@/types/settings';
 
 import { distanceM } from '../geo/sphere';
-import { DETOUR, type TravelEstimate } from '../places/eta';
+import { DETOUR, isOnFoot, type TravelEstimate } from '../places/eta';
 import type { Totals } from '../speed/totals';
 
 /** Few drives are longer than this many times their straight line. */
@@ -18,16 +18,19 @@ const LONG_UNSEEN_S = 15 * 60;
 const LAPSES_AFTER_MS = 24 * 3_600_000;
 /** Faster than a run: whatever the mode says, this may be the vehicle. */
 const VEHICLE_MPS = 5;
+/** A longer line than this allows began at a position that was already out of date. */
+const FASTEST_MPS = 60;
 
 export type RangeVerdict = 'in' | 'tight' | 'out' | 'unconfirmed';
 
 export function hasRange(mode: TravelMode): boolean {
-  return mode === 'car' || mode === 'bike';
+  return !isOnFoot(mode);
 }
 
-/** Whether the range is only an upper bound. */
-export function isUnconfirmed({ unseenS }: Range): boolean {
-  return unseenS > LONG_UNSEEN_S;
+/** `from` is the last known position, however old. */
+export function newRange(leftM: number, from: Point | null, now: number): Range {
+  const countedTo = from && { lat: from.lat, lon: from.lon, timeMs: now };
+  return { leftM, setAtMs: now, unseenS: 0, isUnconfirmed: false, countedTo };
 }
 
 export function hasLapsed({ setAtMs }: Range, now: number): boolean {
@@ -38,13 +41,17 @@ export function hasLapsed({ setAtMs }: Range, now: number): boolean {
 export function advanceRange(range: Range, fix: Fix, driven: Totals | null, mode: TravelMode): Range {
   const { countedTo } = range;
   const seconds = Math.abs(fix.timeMs - (countedTo?.timeMs ?? range.setAtMs)) / 1000;
-  const unseenM = driven ? driven.unseenM : distanceM(countedTo ?? fix, fix);
-  const isMissed = seconds > UNSEEN_S || (!hasRange(mode) && (fix.speedMps ?? 0) > VEHICLE_MPS);
-  const usedM = hasRange(mode) ? (driven?.seenM ?? 0) + unseenM * DETOUR[mode] : 0;
+  const straightM = Math.min(distanceM(countedTo ?? fix, fix), seconds * FASTEST_MPS);
+  const usedM = driven ? driven.seenM + driven.unseenM * DETOUR[mode] : straightM * DETOUR[mode];
+  const isUnseen = seconds > UNSEEN_S;
+  const unseenS = range.unseenS + (isUnseen ? seconds : 0);
+  const isRiding = (isUnseen ? straightM / seconds : (fix.speedMps ?? 0)) > VEHICLE_MPS;
+  const isUncounted = hasRange(mode) ? isUnseen && !countedTo : isRiding;
   return {
     ...range,
-    leftM: Math.max(0, range.leftM - usedM),
-    unseenS: range.unseenS + (isMissed ? seconds : 0),
+    leftM: Math.max(0, range.leftM - (hasRange(mode) ? usedM : 0)),
+    unseenS,
+    isUnconfirmed: range.isUnconfirmed || isUncounted || unseenS > LONG_UNSEEN_S,
     countedTo: { lat: fix.lat, lon: fix.lon, timeMs: fix.timeMs },
   };
 }
@@ -54,5 +61,5 @@ export function judgeRange(range: Range, straightM: number, travel: TravelEstima
   if (!hasRange(travel.mode)) return null;
   if (travel.metres > range.leftM) return 'out';
   if ((travel.isRoad ? travel.metres * ROAD_RESERVE : straightM * WORST_DETOUR) > range.leftM) return 'tight';
-  return isUnconfirmed(range) ? 'unconfirmed' : 'in';
+  return range.isUnconfirmed ? 'unconfirmed' : 'in';
 }

@@ -16,6 +16,10 @@ export interface TravelEstimate {
   isRoad: boolean;
 }
 
+export function isOnFoot(mode: TravelMode): boolean {
+  return mode === 'hike' || mode === 'walk';
+}
+
 /** The way back to a parked car is always on foot. */
 export function modeFor(place: Pick<Place, 'isCar'>, settings: Settings): TravelMode {
   return place.isCar ? 'walk' : settings.travelMode;
