@@ -36,7 +36,8 @@ export function usePositionCapture(shared?: CaptureStore): PositionCapture {
   const strings = useStrings();
   const unit = useSetting('unit');
   const [useCapture] = useState(() => shared ?? createCaptureStore());
-  const { isWaiting, capture, endWait } = useCapture();
+  const isWaiting = useCapture((state) => state.isWaiting);
+  const { capture, endWait } = useCapture.getState();
   useFocusEffect(useCallback(() => (shared ? undefined : () => endWait('cancel')), [shared, endWait]));
 
   async function take(): Promise<CapturedFix | null> {

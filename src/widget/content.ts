@@ -8,6 +8,7 @@ import { formatDateTime } from '@/utils/format/time';
 import { sortPlaces } from '@/utils/places/order';
 import { distanceAndBearing } from '@/utils/places/metrics';
 import { shownOn, SURFACES } from '@/utils/places/surfaces';
+import { isCoarse } from '@/utils/speed/limits';
 
 import { scheme } from './identity.json';
 
@@ -48,7 +49,7 @@ export function widgetContent(
       const { distance, direction } = distanceAndBearing(place, snapshot, settings.unit, strings);
       return {
         name: place.name,
-        distance,
+        distance: snapshot && isCoarse(snapshot) ? `≈ ${distance}` : distance,
         direction,
         link: `${scheme}:///place/${encodeURIComponent(place.id)}`,
       };

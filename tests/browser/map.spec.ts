@@ -96,3 +96,13 @@ test.describe('at 320 px with large text', () => {
     await expect(page.getByText(name)).toBeInViewport({ ratio: 1 });
   });
 });
+
+test('Zoom in closes in on far pins, not on the empty ground between them and the user', async ({ app }) => {
+  const places = [0, 1, 2, 3, 4, 5].map((i) => place(`Stand ${i}`, offset(LOUVRE, 3000, 32 * i)));
+  await app.open('/map', { places });
+  await app.fix(LOUVRE);
+  await expect(app.id('map-user')).toBeInViewport();
+  await expect(app.id('map-pin')).toHaveCount(1);
+  for (let step = 0; step < 4; step += 1) await app.press('Zoom in');
+  await expect.poll(() => app.id('map-pin').count()).toBeGreaterThan(3);
+});

@@ -19,11 +19,6 @@ async function travel(app, fromM, toM, speed) {
   }
 }
 
-function restart(path) {
-  jest.useFakeTimers({ now: Date.now() });
-  return launch(path);
-}
-
 async function plan(app, ...presses) {
   await app.press('Arrive by and range');
   for (const name of presses) await app.press(name);
@@ -53,7 +48,7 @@ test('the card learns the pace, then the route, while the row keeps the formula'
   await app.setAppState('background');
   await app.wait(3_600_000);
 
-  app = await restart();
+  app = await launch();
   await app.fix(LOUVRE);
   expect([app.text('destination-eta'), app.text('place-eta')]).toEqual(['6 min as before', '16 min']);
 
@@ -79,7 +74,7 @@ describe('arrive by', () => {
     let app = await open('/', walkTo);
     await app.fix(LOUVRE);
     await plan(app, 'Set a time', '5 min later', '5 min later');
-    app = await restart();
+    app = await launch();
     await app.fix(LOUVRE);
     expect(app.text('destination-verdict')).toBe('12 min early for 14:50\nLeave by 14:10');
     expect(
@@ -193,7 +188,7 @@ describe('range', () => {
     await travel(app, 2750, 4500, 25);
     expect(app.text('speed-range')).toMatch(/Range 140 km$/);
     await app.setAppState('background');
-    app = await restart('/speedometer');
+    app = await launch('/speedometer');
     await app.wait(300_000);
     await app.fix(offset(LOUVRE, 14_500));
     expect(app.text('speed-range')).toMatch(/Range 127 km$/);
@@ -237,7 +232,7 @@ describe('range', () => {
     await travel(app, 0, 250, 25);
     await app.wait(390_000);
     await travel(app, 10_250, 10_500, 25);
-    app = await restart('/speedometer');
+    app = await launch('/speedometer');
     expect(app.text('speed-range')).toBe('Range 89 km');
   });
 
@@ -245,7 +240,7 @@ describe('range', () => {
     let app = await open('/', { ...driveTo('a'), position: snapshotAt(LOUVRE, NOW - 60_000) });
     expect([app.text('destination-range'), app.texts('place-range')]).toEqual(['Range 100 km', []]);
     jest.setSystemTime(NOW + 25 * 3_600_000);
-    app = await restart();
+    app = await launch();
     expect([app.texts('destination-range'), device.storage.data('ddf.journey').range]).toEqual([[], null]);
   });
 });

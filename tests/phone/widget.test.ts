@@ -51,6 +51,11 @@ test('it follows a visit, a setting and each stored position', async () => {
   expect(homeScreen().texts.slice(1, 5)).toEqual(['As of 6 Jan 14:05', 'Tower', '1.0 mi', 'N']);
 });
 
+test('distances from a coarse position are marked as approximate', async () => {
+  await open('/', { ...tower, position: { ...position, accuracyM: 2000 } });
+  expect(homeScreen().rows[0].texts).toEqual(['Tower', '≈ 3.2 km', 'W']);
+});
+
 test('once permission is withdrawn it shows names with --', async () => {
   await open('/', tower, { permission: 'denied' });
   expect(homeScreen().texts).toEqual(['Places', 'No position', 'Tower', '--', '--']);

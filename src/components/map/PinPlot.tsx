@@ -101,7 +101,7 @@ function MovablePlot({ places, points, size, actions }: PlotProps & Required<Map
           onZoom={() => zoomToGroup(chosen)}
         />
       ) : (
-        <PlotButtons camera={camera} />
+        <PlotButtons camera={camera} pins={pins} />
       )}
     </>
   );

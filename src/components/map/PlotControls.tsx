@@ -6,7 +6,7 @@ import { useHasPosition } from '@/hooks/useHasPosition';
 import { usePalette, useSetting, useStrings } from '@/hooks/usePreferences';
 import { BAR_TEXT_GROWTH, corner, space } from '@/theme/metrics';
 import { scaleBar } from '@/utils/format/scaleBar';
-import { type Camera, metresPerPixel } from '@/utils/geo/plotView';
+import { type Camera, metresPerPixel, type Pixel } from '@/utils/geo/plotView';
 
 import { IconOnlyButton } from '../ui/ActionButton';
 import { Label } from '../ui/Label';
@@ -29,7 +29,7 @@ export function ScaleBar({ camera }: { camera: Camera }): ReactElement {
   );
 }
 
-export function PlotButtons({ camera }: { camera: PlotCamera }): ReactElement {
+export function PlotButtons({ camera, pins }: { camera: PlotCamera; pins: readonly Pixel[] }): ReactElement {
   const { map } = useStrings();
   const { card, outline } = usePalette();
   const hasPosition = useHasPosition();
@@ -43,7 +43,12 @@ export function PlotButtons({ camera }: { camera: PlotCamera }): ReactElement {
         isRepeatable
         onPress={() => camera.zoom(1 / ZOOM_STEP)}
       />
-      <IconOnlyButton label={map.zoomIn} icon="add" isRepeatable onPress={() => camera.zoom(ZOOM_STEP)} />
+      <IconOnlyButton
+        label={map.zoomIn}
+        icon="add"
+        isRepeatable
+        onPress={() => camera.zoomIn(ZOOM_STEP, pins)}
+      />
     </View>
   );
 }

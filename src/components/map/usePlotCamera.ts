@@ -1,5 +1,5 @@
 /** Where the pin plot looks. It frames the points until the user moves it. */
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 
 import { usePositionStore } from '@/stores/position';
 import { TOUCH } from '@/theme/metrics';
@@ -17,8 +17,10 @@ import {
 
 export interface PlotCamera {
   pan: (by: Pixel) => void;
-  /** About the plot's centre, unless a focus is given. */
+  /** About the focus, or else the plot's centre. */
   zoom: (factor: number, focus?: Pixel) => void;
+  /** Until the user has aimed the plot, its centre may be empty ground, so this closes in on the nearest pin. */
+  zoomIn: (factor: number, pins: readonly Pixel[]) => void;
   showAll: () => void;
   showUser: () => void;
   /** As close as holds them all. */
@@ -39,21 +41,37 @@ function roomIn({ width, height }: Size): Size {
 
 export function usePlotCamera(points: readonly Point[], size: Size): [PlotView, PlotCamera] {
   const [moved, setMoved] = useState<Camera | null>(null);
+  const isAimed = useRef(false);
   const whole = useMemo(() => fitCamera(points, roomIn(size), MIN_SPAN_M), [points, size]);
   const view = useMemo(() => ({ ...(moved ?? whole), ...size }), [moved, whole, size]);
 
   const camera = useMemo((): PlotCamera => {
-    const move = (step: (from: Camera) => Camera): void => setMoved((from) => step(from ?? whole));
     const middle = { x: size.width / 2, y: size.height / 2 };
+    const offCentre = ({ x, y }: Pixel): number => Math.hypot(x - middle.x, y - middle.y);
+    const move = (step: (from: Camera) => Camera): void => setMoved((from) => step(from ?? whole));
+    const zoom = (factor: number, focus = middle): void =>
+      move((from) => zoomCamera({ ...from, ...size }, factor, focus));
+    function aim(step: (from: Camera) => Camera): void {
+      isAimed.current = true;
+      move(step);
+    }
     return {
-      pan: (by) => move((from) => panCamera(from, by)),
-      zoom: (factor, focus = middle) => move((from) => zoomCamera({ ...from, ...size }, factor, focus)),
-      showAll: () => setMoved(null),
+      pan: (by) => aim((from) => panCamera(from, by)),
+      zoom,
+      zoomIn(factor, pins) {
+        const [nearest] = isAimed.current ? [] : [...pins].sort((a, b) => offCentre(a) - offCentre(b));
+        if (nearest) move((from) => panCamera(from, { x: middle.x - nearest.x, y: middle.y - nearest.y }));
+        zoom(factor);
+      },
+      showAll() {
+        isAimed.current = false;
+        setMoved(null);
+      },
       showUser() {
         const { origin } = usePositionStore.getState();
-        if (origin) move(({ pxPerUnit }) => ({ centre: toWorld(origin), pxPerUnit }));
+        if (origin) aim(({ pxPerUnit }) => ({ centre: toWorld(origin), pxPerUnit }));
       },
-      show: (some) => setMoved(fitCamera(some, roomIn(size), MIN_GROUP_SPAN_M)),
+      show: (some) => aim(() => fitCamera(some, roomIn(size), MIN_GROUP_SPAN_M)),
     };
   }, [whole, size]);
 

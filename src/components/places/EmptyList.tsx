@@ -11,9 +11,10 @@ import { EmptyState, Spinner } from '../ui/EmptyState';
 
 export function EmptyList(): ReactElement | null {
   const { list, display } = useStrings();
-  const { value, isLoaded } = usePlacesStore();
+  const hasPlaces = usePlacesStore((state) => state.value.length > 0);
+  const isLoaded = usePlacesStore((state) => state.isLoaded);
   const isReading = useIsReadingPlaces();
-  if (value.length > 0) {
+  if (hasPlaces) {
     return (
       <EmptyState icon="eye-off-outline" title={list.hiddenTitle} hint={list.hiddenHint}>
         <ActionButton

@@ -12,7 +12,7 @@ import { Label } from '../ui/Label';
 
 interface AwaitingFixProps {
   onCancel: () => void;
-  onUseLast?: () => void;
+  onUseLast: () => void;
 }
 
 export function AwaitingFix({ onCancel, onUseLast }: AwaitingFixProps): ReactElement {

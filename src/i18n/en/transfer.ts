@@ -62,7 +62,7 @@ export const transferStrings = {
     add: 'Add',
     toAdd: (count: number): string => `${some(count, 'place')} to add`,
     remarks,
-    names: (names: string[], hasMore: boolean): string => [...names, ...(hasMore ? ['…'] : [])].join(' · '),
+    names: (names: string[], hasMore: boolean): string => names.join(' · ') + (hasMore ? '\u00a0…' : ''),
     linesLeftOut: (routes: number, tracks: number): string =>
       `The file also holds ${lines(routes, tracks)}, which will be left out.`,
     noWaypoints: (routes: number, tracks: number): string =>

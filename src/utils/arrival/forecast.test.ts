@@ -24,7 +24,7 @@ function startTrip(distanceM, { goal = HOME, arrivals = [], side = 1 } = {}) {
         const fix = {
           ...offset(goal, side * trip.distanceM),
           accuracyM: 5,
-          speedMps,
+          speedMps: Math.abs(speedMps),
           courseDeg: null,
           timeMs: trip.now,
         };

@@ -8,7 +8,7 @@ export const SIGNAL_LOST_MS = 5000;
 /** Most false zeros pass within this time, and a vehicle's speed changes little in it. */
 export const DROPOUT_S = 3;
 /** Speeds further apart than this say nothing about the time between them. */
-export const LONGEST_INTERVAL_S = 15;
+const LONGEST_INTERVAL_S = 15;
 /** No vehicle gains this much from one fix to the next. */
 export const LEAP_MPS = 30;
 /** Worse than this, satellites are few or reflected, and the badge says weak. */

@@ -35,8 +35,8 @@ export function resetApp() {
 }
 
 export async function launch(initialUrl = '/') {
-  resetApp();
   const now = Date.now();
+  resetApp();
   const { act, fireEvent, renderRouter } = require('expo-router/testing-library');
   // Loading the testing library resets the clock.
   jest.setSystemTime(now);
