@@ -50,7 +50,9 @@ function countDown(): void {
   if (!fix) return useRangeStore.setState({ origin: null });
   const { total } = trip.odometer;
   const next = advanceRange(range, fix, counted && addTotals(total, counted, -1), settings.value.travelMode);
-  useRangeStore.setState({ range: next, origin: fix, counted: total });
+  // While a speed waits for its next fix, the odometer may still owe a leg from before the count began.
+  const isBehind = !counted && trip.spikes.suspect !== null;
+  useRangeStore.setState({ range: next, origin: fix, counted: isBehind ? null : total });
   if ((useJourneyStore.getState().value.range?.leftM ?? 0) - next.leftM >= SAVE_EVERY_M) save();
 }
 

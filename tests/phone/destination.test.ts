@@ -220,6 +220,19 @@ describe('range', () => {
     expect(app.text('speed-range')).toBe('Range 74 km');
   });
 
+  test('confirmed while driving, straight after time away, it loses that time only once', async () => {
+    const app = await open('/', driveTo('a', 200_000));
+    await travel(app, 0, 250, 25);
+    await app.setAppState('background');
+    await app.wait(30 * 60_000);
+    await app.setAppState('active');
+    await travel(app, 40_250, 40_500, 25);
+    await app.press('Confirm 147 km on the gauge');
+    await travel(app, 40_750, 40_750, 25);
+    await app.press('Arrive by and range');
+    expect(app.text('range-value')).toBe('147 km');
+  });
+
   test('a drive with the mode left on Walk makes it an upper bound', async () => {
     const app = await open('/', { ...driveTo('a'), settings: { destinationId: 'a', travelMode: 'walk' } });
     await travel(app, 0, 500, 25);

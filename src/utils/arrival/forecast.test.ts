@@ -67,6 +67,21 @@ test('on one basis, the arrival time moves at most 5 s in a second', () => {
   );
 });
 
+test('the walk to the car, and a stroll in a break, are no part of the pace', () => {
+  const direct = startTrip(40_000).go(600, 25).go(120, 25).forecast();
+  const trip = startTrip(40_300).go(250, 1.2).go(600, 25);
+  for (let i = 0; i < 15; i += 1) trip.go(60, 1).go(60, -1);
+  expect(trip.go(120, 25).forecast().leftS / direct.leftS).toBeCloseTo(1, 1);
+});
+
+test('a hike that has wound is expected to go on winding', () => {
+  const goal = { ...HOME, mode: 'hike' };
+  const trip = startTrip(2000, { goal });
+  for (let i = 0; i < 10; i += 1) trip.go(180, 1).go(90, -1);
+  // 1,100 m to go, closing at a third of a metre a second.
+  expect(Math.abs(trip.forecast().leftS / 3300 - 1)).toBeLessThan(0.25);
+});
+
 test('a ride on a tram is no walking pace', () => {
   const trip = startTrip(100, { goal: { ...HOME, mode: 'walk' } })
     .go(60, -1.4)
@@ -89,6 +104,11 @@ describe('earlier arrivals', () => {
   test('give the time as before, less a long break', () => {
     expect(again()).toMatchObject({ basis: 'before', leftS: expect.closeTo(885, -1) });
     expect(again({}, 2000).leftS).toBeCloseTo(385, -1);
+  });
+
+  test('promise nothing once this trip has fallen well behind them', () => {
+    const { basis, latestS } = startTrip(6000, { arrivals }).go(1000, 3).forecast();
+    expect([basis, latestS > 1000]).toEqual(['before', true]);
   });
 
   test('count only from the same side, in the same mode, at the same spot and from about as far', () => {

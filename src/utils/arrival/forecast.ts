@@ -6,7 +6,7 @@ import { distanceM } from '../geo/sphere';
 import { estimateTravel } from '../places/eta';
 import { isCoarse } from '../speed/limits';
 import { advanceApproach, type Approach, ARRIVED_M, type Goal, startApproach, waitingS } from './approach';
-import { leftAsBeforeS, toArrival } from './history';
+import { isBehind, leftAsBeforeS, toArrival } from './history';
 import { leftAtPaceS } from './pace';
 
 export type Basis = 'formula' | 'pace' | 'before' | 'road';
@@ -37,13 +37,13 @@ export interface Forecaster {
   forecast: Forecast;
 }
 
-function toForecast(basis: Basis, leftS: number, likelyS: number = leftS): Forecast {
+function toForecast(basis: Basis, leftS: number, likelyS: number = leftS, slowestS: number = 0): Forecast {
   const marginS = Math.max(LEAST_MARGIN_S, MARGIN_SHARE[basis] * likelyS);
   return {
     basis,
     leftS,
     soonestS: Math.min(leftS, likelyS) - marginS,
-    latestS: Math.max(leftS, likelyS) + marginS,
+    latestS: Math.max(leftS, likelyS, slowestS) + marginS,
   };
 }
 
@@ -75,16 +75,18 @@ function predict(
   }
   const [basis, likelyS] =
     asBeforeS === null ? (['pace', atPaceS(metres)] as const) : (['before', asBeforeS] as const);
+  const slowestS =
+    basis === 'before' && isBehind(arrivals, goal, approach, likelyS, atPaceS) ? atPaceS(metres) : 0;
   // There is nothing to hold steady on a new basis, before setting off, after time unseen, or on turning away.
   const hasTurned = previous && approach.marks.length < previous.approach.marks.length;
   const isResumed = previous && approach !== previous.approach && !approach.isWatched;
   if (previous?.forecast.basis !== basis || approach.progress.wayM === 0 || hasTurned || isResumed)
-    return toForecast(basis, likelyS);
+    return toForecast(basis, likelyS, likelyS, slowestS);
 
   const seconds = Math.abs(now - previous.timeMs) / 1000;
   const steadyS = previous.forecast.leftS - seconds;
   const drift = Math.max(-MAX_DRIFT * seconds, Math.min(MAX_DRIFT * seconds, likelyS - steadyS));
-  return toForecast(basis, Math.max(0, steadyS + drift), likelyS);
+  return toForecast(basis, Math.max(0, steadyS + drift), likelyS, slowestS);
 }
 
 /** `arrival` is what to keep of a trip that has just ended. */

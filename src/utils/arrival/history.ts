@@ -12,6 +12,10 @@ const SHORTEST_TRIP_M = 4 * ARRIVED_M;
 /** Trips from within this angle of each other mostly share their roads. */
 const SAME_SIDE_DEG = 45;
 
+/** A trip that is this share and this long behind earlier ones is on another road, or in other traffic. */
+const BEHIND_SHARE = 0.25;
+const BEHIND_S = 180;
+
 /** Null for a trip that is too short, or whose end the app did not see. */
 export function toArrival(
   { id, lat, lon, mode }: Goal,
@@ -90,4 +94,21 @@ export function leftAsBeforeS(
     })
     .sort((a, b) => a - b);
   return times.length > 0 ? (times[(times.length - 1) >> 1] + times[times.length >> 1]) / 2 : null;
+}
+
+/** Whether this trip has taken much longer than the earlier ones did to have `leftS` to go. */
+export function isBehind(
+  arrivals: Arrival[],
+  goal: Goal,
+  approach: Approach,
+  leftS: number,
+  usualLeftS: (distanceM: number) => number,
+): boolean {
+  const [start] = approach.marks;
+  const atStart = { ...approach, marks: [start], progress: start };
+  const fromStartS = leftAsBeforeS(arrivals, goal, atStart, start.distanceM, usualLeftS) ?? Infinity;
+  return (
+    approach.progress.elapsedS - start.elapsedS >
+    (1 + BEHIND_SHARE) * Math.max(0, fromStartS - leftS) + BEHIND_S
+  );
 }

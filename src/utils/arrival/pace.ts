@@ -16,7 +16,15 @@ const MODE_SPEED_WEIGHT = 0.15;
 /** Streets wind more than trunk roads: a drive's detour is above the spec's when near, and under it when far. */
 const CAR_DETOUR = { near: 1.5, far: 1.2, reachM: 3000 };
 
-function wayLeftM({ mode }: Goal, distanceM: number): number {
+/** Trails wind far more than the spec's factor, and go on as they began. The factor counts as this much closing. */
+const TRAIL_PRIOR_M = 300;
+
+function wayLeftM({ mode }: Goal, { marks: [start], progress }: Approach, distanceM: number): number {
+  if (mode === 'hike') {
+    const closedM = Math.max(0, start.distanceM - progress.distanceM) + TRAIL_PRIOR_M;
+    const detour = (progress.wayM - start.wayM + DETOUR.hike * TRAIL_PRIOR_M) / closedM;
+    return distanceM * Math.max(DETOUR.hike, Math.min(3, detour));
+  }
   const { near, far, reachM } = CAR_DETOUR;
   return distanceM * (mode === 'car' ? far + (near - far) * Math.exp(-distanceM / reachM) : DETOUR[mode]);
 }
@@ -24,7 +32,7 @@ function wayLeftM({ mode }: Goal, distanceM: number): number {
 export function leftAtPaceS(goal: Goal, approach: Approach, distanceM: number, waitedS: number): number {
   const { kmh, reachM } = SLOW_END[goal.mode];
   const doneM = approach.progress.wayM;
-  const leftM = wayLeftM(goal, distanceM);
+  const leftM = wayLeftM(goal, approach, distanceM);
 
   /** How much of the stretch between two points of the trip, each given from its start, lies in a slow end. */
   function slowM(fromM: number, toM: number): number {

@@ -2,15 +2,7 @@
 import type { Fix } from '@/types/position';
 
 import { distanceM } from '../geo/sphere';
-import {
-  areConsecutive,
-  DROPOUT_S,
-  LEAP_MPS,
-  secondsBetween,
-  SIGNAL_LOST_MS,
-  STILL_BELOW_MPS,
-  uncertaintyM,
-} from './limits';
+import { DROPOUT_S, LEAP_MPS, secondsBetween, SIGNAL_LOST_MS, STILL_BELOW_MPS, uncertaintyM } from './limits';
 
 /** The speed to show, and the last moment at which to show it. */
 export interface ShownSpeed {
@@ -22,7 +14,7 @@ export interface ShownSpeed {
 
 /** Far above both the previous speed and what the positions show. The next fix may still agree with it. */
 function isLeap(previous: Fix | null, fix: Fix, speedMps: number): boolean {
-  if (!previous || !areConsecutive(previous, fix)) return false;
+  if (!previous) return false;
   const groundMps =
     (distanceM(previous, fix) - uncertaintyM(previous, fix)) / Math.max(1, secondsBetween(previous, fix));
   return speedMps > Math.max(previous.speedMps ?? 0, groundMps) + LEAP_MPS;

@@ -2,6 +2,7 @@
 import type { Fix } from '@/types/position';
 
 import { distanceM } from '../geo/sphere';
+import { type ChordCheck, checkAgainstChord } from './chordCheck';
 import {
   areConsecutive,
   DROPOUT_S,
@@ -34,6 +35,7 @@ export interface Odometer {
   hasLeftAnchor: boolean;
   /** The app has been in the background since the anchor. */
   wasAway: boolean;
+  checked: ChordCheck | null;
 }
 
 export const NEW_ODOMETER: Odometer = {
@@ -45,6 +47,7 @@ export const NEW_ODOMETER: Odometer = {
   cruiseMps: 0,
   hasLeftAnchor: false,
   wasAway: false,
+  checked: null,
 };
 
 function countUpTo(odometer: Odometer, fix: Fix, leg: Partial<Totals> = {}): Odometer {
@@ -57,16 +60,25 @@ function countUpTo(odometer: Odometer, fix: Fix, leg: Partial<Totals> = {}): Odo
   };
 }
 
+function areBothAtRest(a: Fix, b: Fix): boolean {
+  return Math.max(a.speedMps ?? 0, b.speedMps ?? 0) < STILL_BELOW_MPS;
+}
+
+function hasMoved(from: Fix, to: Fix): boolean {
+  return distanceM(from, to) > (areBothAtRest(from, to) ? WANDER : 1) * uncertaintyM(from, to);
+}
+
 /** A straight line. Covered at under half the usual speed, it held a stop, and only the rest is moving time. */
 function straightLeg({ total, cruiseMps }: Odometer, from: Fix, to: Fix): Partial<Totals> {
   const [seenM, seconds] = [distanceM(from, to), secondsBetween(from, to)];
   const usualMps = Math.max(cruiseMps, to.speedMps ?? 0, total.movingS > 0 ? total.seenM / total.movingS : 0);
   const paceMps = seenM / seconds;
   if (paceMps > Math.max(JUMP_MPS, 2 * usualMps)) return {};
-  const movingS = paceMps < usualMps / 2 ? seenM / usualMps : seconds;
+  // A pace that the speed before the gap explains held no stop, whatever speed comes after it.
+  const hasHeld = (from.speedMps ?? 0) > CREEP_MPS && Math.abs(paceMps / cruiseMps - 1) < 0.25;
+  const movingS = !hasHeld && paceMps < usualMps / 2 ? seenM / usualMps : seconds;
   // Between two stops, a creep is the position's drift.
-  const isDrift =
-    paceMps < STILL_BELOW_MPS && Math.max(from.speedMps ?? 0, to.speedMps ?? 0) < STILL_BELOW_MPS;
+  const isDrift = paceMps < STILL_BELOW_MPS && areBothAtRest(from, to);
   return isDrift ? {} : { seenM, movingS };
 }
 
@@ -93,9 +105,7 @@ function bridge(odometer: Odometer, anchor: Fix, to: Sample): Odometer {
     if (Math.abs(seenM - metres) <= marginM)
       return countUpTo(odometer, to, { seenM, movingS: secondsBetween(anchor, to) });
   }
-  const isAtRest = Math.max(fromMps, to.speedMps) < STILL_BELOW_MPS;
-  const hasMoved = metres > (isAtRest ? WANDER : 1) * marginM;
-  return countUpTo(odometer, to, hasMoved ? straightLeg(odometer, anchor, to) : {});
+  return countUpTo(odometer, to, hasMoved(anchor, to) ? straightLeg(odometer, anchor, to) : {});
 }
 
 function takeSpeed(odometer: Odometer, anchor: Fix, sample: Sample): Odometer {
@@ -107,7 +117,11 @@ function takeSpeed(odometer: Odometer, anchor: Fix, sample: Sample): Odometer {
   }
   const { movement, counted } = advanceMovement(odometer.movement ?? movementFrom(last), last, sample);
   const next = { ...odometer, ...taken, movement };
-  return movement.evidenceM > 0 ? countUpTo(next, sample, counted) : followPosition(next, anchor, sample);
+  if (movement.evidenceM === 0) return followPosition(next, anchor, sample);
+  const moved = countUpTo(next, sample, counted);
+  const isUnderWay = counted.seenM > 0 && sample.speedMps > CREEP_MPS;
+  const checked = isUnderWay && checkAgainstChord(moved.checked, moved.total, sample);
+  return checked ? { ...moved, total: checked.total, checked } : moved;
 }
 
 /** Phones report an unknown speed as 0. A brief one between two speeds is a stop only if the positions say so. */
@@ -126,9 +140,8 @@ export function advanceOdometer(odometer: Odometer, fix: Fix): Odometer {
   if (!anchor || fix.timeMs < anchor.timeMs) return { ...countUpTo(odometer, fix), ...restart };
   if (fix.timeMs === anchor.timeMs) return odometer;
   if (odometer.wasAway) {
-    const metres = distanceM(anchor, fix);
     return {
-      ...countUpTo(odometer, fix, { unseenM: metres > uncertaintyM(anchor, fix) ? metres : 0 }),
+      ...countUpTo(odometer, fix, { unseenM: hasMoved(anchor, fix) ? distanceM(anchor, fix) : 0 }),
       ...restart,
     };
   }

@@ -3,6 +3,7 @@ import {
   accuracyOf,
   areConsecutive,
   isCoarse,
+  LEAP_MPS,
   type Sample,
   secondsBetween,
   SIGNAL_LOST_MS,
@@ -24,6 +25,8 @@ export interface Peak {
   usualIntervalS: number | null;
   /** When the present unbroken run of speeds began. */
   steadySinceMs: number;
+  /** When the first run began. */
+  firstMs: number;
 }
 
 export const NO_PEAK: Peak = {
@@ -32,6 +35,7 @@ export const NO_PEAK: Peak = {
   last: null,
   usualIntervalS: null,
   steadySinceMs: 0,
+  firstMs: Number.MAX_SAFE_INTEGER,
 };
 
 export function advancePeak(peak: Peak, sample: Sample): Peak {
@@ -43,7 +47,12 @@ export function advancePeak(peak: Peak, sample: Sample): Peak {
   const steadySinceMs = isUnbroken ? peak.steadySinceMs : sample.timeMs;
 
   const hasSettled = sample.timeMs - steadySinceMs >= SETTLING_MS;
-  const isTrusted = hasSettled ? !isCoarse(sample) : accuracyOf(sample) <= SHARP_ACCURACY_M;
+  // Straight after an outage there is nothing to tell a glitch by, so a fast new record must outlast one.
+  const isUntried =
+    steadySinceMs > peak.firstMs &&
+    sample.timeMs - steadySinceMs < SIGNAL_LOST_MS &&
+    sample.speedMps > LEAP_MPS;
+  const isTrusted = hasSettled ? !isCoarse(sample) : accuracyOf(sample) <= SHARP_ACCURACY_M && !isUntried;
   const field = isTrusted ? 'trustedMps' : 'doubtfulMps';
   return {
     ...peak,
@@ -51,5 +60,6 @@ export function advancePeak(peak: Peak, sample: Sample): Peak {
     last: sample,
     usualIntervalS: intervalS === null ? peak.usualIntervalS : usualS + (intervalS - usualS) / 4,
     steadySinceMs,
+    firstMs: Math.min(peak.firstMs, sample.timeMs),
   };
 }

@@ -77,10 +77,10 @@ function isBorneOut(filter: SpikeFilter, suspect: Sample, next: Sample): boolean
   if (isPeak || next.speedMps <= ceilingMps(before.speedMps)) {
     return isReachable && canBrake && witness(before, next, withM, integrateM(before, next)) === true;
   }
-  return (
-    isPresumed ||
-    (witness(before, next, withM, before.speedMps * secondsBetween(before, next)) ?? isReachable)
-  );
+  const verdict = witness(before, next, withM, before.speedMps * secondsBetween(before, next));
+  // A start that the positions deny hands its presumption on to an equal speed, so a pair is not yet kept.
+  const isHandedOn = verdict === false && fallMps <= 0 && !isInGlitch;
+  return (isPresumed && !isHandedOn) || (verdict ?? isReachable);
 }
 
 function pass(filter: SpikeFilter, sample: Sample): SpikeFilter {

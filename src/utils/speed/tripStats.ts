@@ -5,6 +5,9 @@ import { isPresumedTrue } from './spikeFilter';
 import { addTotals } from './totals';
 import type { Trip } from './trip';
 
+/** No overshoot lifts a trip's average this far above its true maximum. */
+const OUTRUN = 1.5;
+
 /** Null is unknown. */
 export interface Reading {
   speedMps: number | null;
@@ -21,9 +24,16 @@ function currentPeak({ peak, spikes }: Trip): Peak {
   return spikes.suspect && isPresumedTrue(spikes, spikes.suspect) ? advancePeak(peak, spikes.suspect) : peak;
 }
 
-function maximumMps(trip: Trip, speedMps: number | null, hasMoved: boolean): number | null {
+function maximumMps(
+  trip: Trip,
+  speedMps: number | null,
+  hasMoved: boolean,
+  averageMps: number,
+): number | null {
   const { trustedMps, doubtfulMps } = currentPeak(trip);
-  if (trustedMps > 0) return Math.max(trustedMps, speedMps ?? 0);
+  // The average shows that the faster, doubtful speeds were the true ones.
+  const isOutrun = Math.min(doubtfulMps, averageMps) > OUTRUN * trustedMps;
+  if (trustedMps > 0 && !isOutrun) return Math.max(trustedMps, speedMps ?? 0);
   // It is never below the speed on screen, and does not count down with it.
   if (speedMps) return Math.max(doubtfulMps, speedMps);
   return doubtfulMps > 0 || hasMoved ? null : 0;
@@ -35,7 +45,7 @@ export function readTrip(trip: Trip, now: number): Reading {
   const distanceM = seenM + unseenM;
   return {
     speedMps,
-    maxMps: maximumMps(trip, speedMps, distanceM > 0),
+    maxMps: maximumMps(trip, speedMps, distanceM > 0, movingS > 0 ? seenM / movingS : 0),
     averageMps: movingS > 0 ? seenM / movingS : null,
     distanceM,
     movingS,
