@@ -7,7 +7,7 @@ import { useFocusEffect } from 'expo-router';
 import { memo, type ReactElement, type ReactNode, useMemo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { holdOrder, releaseOrder, useListOrderStore } from '@/stores/listOrder';
+import { holdOrder, releaseOrder, setListScrolled, useListOrderStore } from '@/stores/listOrder';
 import { space } from '@/theme/metrics';
 
 import { CENTRED } from '../ui/ScrollColumn';
@@ -67,6 +67,7 @@ export function PlaceList({ above }: { above?: ReactNode }): ReactElement {
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
         maintainVisibleContentPosition={NOT_ANCHORED}
+        onScroll={({ nativeEvent }) => setListScrolled(nativeEvent.contentOffset.y > 0)}
         onScrollBeginDrag={() => holdOrder('drag')}
         onScrollEndDrag={() => releaseOrder('drag')}
       />

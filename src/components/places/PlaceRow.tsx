@@ -49,7 +49,8 @@ export function PlaceRow({ place, style, ...touch }: PlaceRowProps): ReactElemen
   const rangeMark = range === 'tight' || range === 'out' ? range : null;
   const rangeText = rangeMark && strings.range.verdicts[rangeMark];
 
-  const extras = [way, parked && place.note, parked, rangeText, isDestination && strings.destination.marked];
+  const note = place.isCar ? place.note : null;
+  const extras = [way, note, parked, rangeText, isDestination && strings.destination.marked];
   const isStacked = column < ONE_LINE_FROM;
   return (
     <Touchable
@@ -74,7 +75,7 @@ export function PlaceRow({ place, style, ...touch }: PlaceRowProps): ReactElemen
           </Label>
           {isDestination && <Icon name="flag" tone="accent" size={14} />}
         </View>
-        <RowTimes {...{ place, eta, arrival, way, parked, isOld }} />
+        <RowTimes {...{ note, eta, arrival, way, parked, isOld }} />
         {rangeMark && <Verdict testID="place-range" kind={rangeMark} text={rangeText!} isSmall />}
       </View>
       <View style={styles.metrics}>

@@ -4,12 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { useStrings } from '@/hooks/usePreferences';
 import { space } from '@/theme/metrics';
-import type { Place } from '@/types/place';
 
 import { Label } from '../ui/Label';
 
 interface RowTimesProps {
-  place: Place;
+  note: string | null;
   eta: string;
   arrival: string | null;
   way: string | null;
@@ -18,7 +17,7 @@ interface RowTimesProps {
 }
 
 export const RowTimes = memo(function RowTimes({
-  place,
+  note,
   eta,
   arrival,
   way,
@@ -33,7 +32,7 @@ export const RowTimes = memo(function RowTimes({
           {eta}
         </Label>
         {way && (
-          <Label size="sm" tone={place.isCar || isOld ? tone : 'accent'}>
+          <Label size="sm" tone={parked || isOld ? tone : 'accent'}>
             {way}
           </Label>
         )}
@@ -43,9 +42,9 @@ export const RowTimes = memo(function RowTimes({
           </Label>
         )}
       </View>
-      {parked && place.note && (
+      {note && (
         <Label testID="place-note" size="sm" numberOfLines={2}>
-          {place.note}
+          {note}
         </Label>
       )}
       {parked && (

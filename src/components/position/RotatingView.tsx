@@ -1,6 +1,6 @@
 /** Turns its content towards a place, or north, relative to the way the user faces. It never renders to turn. */
 import { useFocusEffect } from 'expo-router';
-import { type ReactElement, type ReactNode, useCallback, useMemo } from 'react';
+import { memo, type ReactElement, type ReactNode, useCallback, useLayoutEffect, useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
@@ -34,35 +34,39 @@ function angleTo(target: Point | undefined): number {
 }
 
 /** The degrees are never wrapped, so each turn goes the short way: after 359 comes 361. */
-function createRotation(target: Point | undefined): {
+function createRotation(firstTarget: Point | undefined): {
   degrees: SharedValue<number>;
-  update: (size: number) => void;
+  update: (target: Point | undefined, size: number) => void;
 } {
-  let drawnDeg = angleTo(target);
-  const { value, moveTo } = createEasedValue(drawnDeg);
+  let drawn = { target: firstTarget, degrees: angleTo(firstTarget) };
+  const { value, moveTo, jumpTo } = createEasedValue(drawn.degrees);
   return {
     degrees: value,
-    update(size) {
-      const turnDeg = shortestTurn(drawnDeg, angleTo(target));
+    update(target, size) {
+      const turnDeg = shortestTurn(drawn.degrees, angleTo(target));
       const travelPx = (Math.abs(turnDeg) * RADIANS * size) / 2;
-      if (travelPx < VISIBLE_PX && Math.abs(turnDeg) < MAX_ERROR_DEG) return;
-      drawnDeg += turnDeg;
-      moveTo(drawnDeg, travelPx);
+      const isSameTarget = target === drawn.target;
+      if (isSameTarget && travelPx < VISIBLE_PX && Math.abs(turnDeg) < MAX_ERROR_DEG) return;
+      drawn = { target, degrees: drawn.degrees + turnDeg };
+      // A recycled row must not swing round from the last place.
+      if (isSameTarget) moveTo(drawn.degrees, travelPx);
+      else jumpTo(drawn.degrees);
     },
   };
 }
 
 export function RotatingView({ target, size, style, testID, children }: RotatingViewProps): ReactElement {
-  // A new target gets a new angle, so that a recycled row does not swing round from the last place.
-  const { degrees, update } = useMemo(() => createRotation(target), [target]);
+  const [{ degrees, update }] = useState(() => createRotation(target));
+  // Before the frame in which the row shows its new place.
+  useLayoutEffect(() => update(target, size), [update, target, size]);
   // Nothing turns on a covered page.
   useFocusEffect(
     useCallback(() => {
-      const follow = (): void => update(size);
+      const follow = (): void => update(target, size);
       follow();
       const stops = [usePositionStore.subscribe(follow), facingDegStore.subscribe(follow)];
       return () => stops.forEach((stop) => stop());
-    }, [update, size]),
+    }, [update, target, size]),
   );
 
   const turned = useAnimatedStyle(() => ({ transform: [{ rotate: `${degrees.get()}deg` }] }), [degrees]);
@@ -77,13 +81,19 @@ interface ArrowProps extends Pick<RotatingViewProps, 'target' | 'size' | 'testID
   isDimmed?: boolean;
 }
 
-export function Arrow({ isDimmed, ...rotating }: ArrowProps): ReactElement {
+const ArrowShape = memo(function ArrowShape({ size, isDimmed }: Omit<ArrowProps, 'target'>): ReactElement {
   const palette = usePalette();
   return (
+    <Svg width={size} height={size} viewBox="0 0 24 24">
+      <Path d="M12 1 19 21 12 16.8 5 21Z" fill={isDimmed ? palette.faint : palette.accent} />
+    </Svg>
+  );
+});
+
+export function Arrow({ isDimmed, ...rotating }: ArrowProps): ReactElement {
+  return (
     <RotatingView {...rotating}>
-      <Svg width={rotating.size} height={rotating.size} viewBox="0 0 24 24">
-        <Path d="M12 1 19 21 12 16.8 5 21Z" fill={isDimmed ? palette.faint : palette.accent} />
-      </Svg>
+      <ArrowShape size={rotating.size} isDimmed={isDimmed} />
     </RotatingView>
   );
 }

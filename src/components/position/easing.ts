@@ -12,6 +12,7 @@ export interface EasedValue {
   value: SharedValue<number>;
   /** `travelPx` is how far that moves the drawing on screen. */
   moveTo: (next: number, travelPx: number) => void;
+  jumpTo: (next: number) => void;
 }
 
 export function createEasedValue(initial: number): EasedValue {
@@ -19,6 +20,10 @@ export function createEasedValue(initial: number): EasedValue {
   let easesUntilMs = 0;
   return {
     value,
+    jumpTo(next) {
+      easesUntilMs = 0;
+      value.set(next);
+    },
     moveTo(next, travelPx) {
       const now = performance.now();
       const ownMs = travelPx < EASE_FROM_PX ? 0 : Math.min(LONGEST_EASE_MS, travelPx * EASE_MS_PER_PX);

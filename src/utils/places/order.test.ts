@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { LOUVRE, offset, place, scatter } from '../../../tests/support/samples';
 import { ORDERS } from '../../types/settings';
 import { distanceM } from '../geo/sphere';
-import { keepNearestFirst, sortPlaces } from './order';
+import { countContenders, keepNearestFirst, sortPlaces } from './order';
 
 const names = (places, order, from = null) =>
   sortPlaces(places, order, 'manualOrder', from).map(({ name }) => name);
@@ -65,5 +65,21 @@ test('on any walk, no place is lost and none stands before one that is over 15 m
         expect(new Set(order).size).toBe(40);
       }
     }),
+  );
+});
+
+test('after a short move, the nearest few come from the contenders alone', () => {
+  const metres = integer({ min: -176, max: 176 });
+  assert(
+    property(integer({ min: 1, max: 1e6 }), metres, metres, (seed, north, east) => {
+      const order = sortPlaces(scatter(300, seed, 3000), 'nearest', 'manualOrder', LOUVRE);
+      const count = countContenders(order, LOUVRE, 10, 250);
+      const from = offset(LOUVRE, north, east);
+      expect(count).toBeLessThan(100);
+      expect(keepNearestFirst(order, from, count).slice(0, 10)).toEqual(
+        keepNearestFirst(order, from).slice(0, 10),
+      );
+    }),
+    { numRuns: 100 },
   );
 });

@@ -66,13 +66,18 @@ export function sortPlaces(
 /**
  * Updates a nearest-first order after a short move: a place passes another only once it is clearly nearer.
  * One pass for an order that is nearly right. Returns the same array when nothing has passed.
+ * With a `count`, only that many places at the front are looked at.
  */
-export function keepNearestFirst(places: readonly Place[], from: Point): readonly Place[] {
+export function keepNearestFirst(
+  places: readonly Place[],
+  from: Point,
+  count: number = places.length,
+): readonly Place[] {
   const metresTo = distancesFrom(from);
   let moved: Place[] | null = null;
   // farthest[i] is the greatest distance among the first i + 1 places.
-  const farthest = new Float64Array(places.length);
-  for (let i = 0; i < places.length; i += 1) {
+  const farthest = new Float64Array(count);
+  for (let i = 0; i < count; i += 1) {
     const metres = metresTo(places[i]);
     let slot = i;
     for (; slot > 0 && farthest[slot - 1] > metres + OVERTAKE_M; slot -= 1) {
@@ -84,4 +89,13 @@ export function keepNearestFirst(places: readonly Place[], from: Point): readonl
     farthest[slot] = slot > 0 && farthest[slot - 1] > metres ? farthest[slot - 1] : metres;
   }
   return moved ?? places;
+}
+
+/** In a nearest-first order, how many places at the front could be among the first `top` after a move of `moveM`. */
+export function countContenders(places: readonly Place[], from: Point, top: number, moveM: number): number {
+  if (places.length <= top) return places.length;
+  const metresTo = distancesFrom(from);
+  const limitM = metresTo(places[top - 1]) + 2 * (moveM + OVERTAKE_M);
+  const firstOut = places.findIndex((place) => metresTo(place) > limitM);
+  return firstOut < 0 ? places.length : firstOut;
 }
