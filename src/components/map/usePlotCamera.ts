@@ -60,7 +60,8 @@ export function usePlotCamera(points: readonly Point[], size: Size): [PlotView, 
       zoom,
       zoomIn(factor, pins) {
         const [nearest] = isAimed.current ? [] : [...pins].sort((a, b) => offCentre(a) - offCentre(b));
-        if (nearest) move((from) => panCamera(from, { x: middle.x - nearest.x, y: middle.y - nearest.y }));
+        const wouldLeave = nearest && factor * offCentre(nearest) > Math.min(middle.x, middle.y);
+        if (wouldLeave) move((from) => panCamera(from, { x: middle.x - nearest.x, y: middle.y - nearest.y }));
         zoom(factor);
       },
       showAll() {
