@@ -28,9 +28,14 @@ interface PlotProps {
   size: Size;
 }
 
+/** More places than this would tile the plot with pins, which is slow to draw and hard to read. */
+const CROWD = 100;
+const CROWD_SPACING_PX = 1.75 * TOUCH;
+
 function usePins(places: readonly Place[], view: PlotView): Pin[] {
   const all = useMemo(() => pinsOf(places), [places]);
-  const groups = useMemo(() => groupPins(all, TOUCH / view.pxPerUnit), [all, view.pxPerUnit]);
+  const spacing = (places.length > CROWD ? CROWD_SPACING_PX : TOUCH) / view.pxPerUnit;
+  const groups = useMemo(() => groupPins(all, spacing), [all, spacing]);
   return visiblePins(groups, view);
 }
 

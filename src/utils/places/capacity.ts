@@ -22,11 +22,19 @@ function totalOf(measure: (place: Place) => number): (places: readonly Place[]) 
 const UNUSED = { showOnMain: true, showOnWidget: true, visitCount: 0, lastVisitedAt: null };
 const storedBytes = totalOf((place) => bytesIn({ ...place, ...UNUSED }) + 1);
 const textBytes = totalOf(({ name, note, address }) => bytesIn([name, note ?? '', address ?? '']));
+/** Far above the true size, but quick, so most lists need no measuring. JSON gives a character six bytes at most. */
+const mostBytes = (places: readonly Place[]): number =>
+  places.reduce(
+    (total, { id, name, note, address }) => total + 550 + 6 * (id + name + note + address).length,
+    0,
+  );
 const countOf = (places: readonly Place[]): number =>
   places.length - Number(places.some(({ isCar }) => isCar));
 
 /** Whether the list may go from one state to the other. Only more places or more text can be refused. */
 export function hasRoom(before: readonly Place[], after: readonly Place[]): boolean {
   if (countOf(after) > Math.max(MAX_PLACES, countOf(before))) return false;
-  return storedBytes(after) <= MAX_BYTES || textBytes(after) <= textBytes(before);
+  return (
+    mostBytes(after) <= MAX_BYTES || storedBytes(after) <= MAX_BYTES || textBytes(after) <= textBytes(before)
+  );
 }
