@@ -16,8 +16,8 @@ const BREAK_S = 300;
 const STAY_M: Record<TravelMode, number> = { car: 200, bike: 150, hike: 50, walk: 50 };
 /** No faster than this, the user is on foot. */
 const STROLL_MPS = 2.5;
-/** A step that took longer was not watched, and the way was longer than its straight line. */
-const UNSEEN_S = 60;
+/** A longer gap between fixes was not watched, and the way was longer than its straight line. */
+export const UNSEEN_S = 60;
 /** Each distance at which progress is noted is this share of the one before. */
 const MARK_RATIO = 0.7;
 /** Faster than this, the user is riding in something else, or the position has jumped. */

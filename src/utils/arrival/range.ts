@@ -6,13 +6,12 @@ import type { TravelMode } from '@/types/settings';
 import { distanceM } from '../geo/sphere';
 import { DETOUR, isOnFoot, type TravelEstimate } from '../places/eta';
 import type { Totals } from '../speed/totals';
+import { UNSEEN_S } from './approach';
 
 /** Few drives are longer than this many times their straight line. */
 const WORST_DETOUR = 1.5;
 /** What a known road distance is allowed to grow by. */
 const ROAD_RESERVE = 1.15;
-/** A gap between fixes that is longer than this was not watched. */
-const UNSEEN_S = 60;
 /** In this much time unseen, the vehicle may have gone anywhere and come back. */
 const LONG_UNSEEN_S = 15 * 60;
 const LAPSES_AFTER_MS = 24 * 3_600_000;
